@@ -1,0 +1,10 @@
+require('@shopify/react-native-skia/jestSetup.js');
+require('@shopify/flash-list/jestSetup.js');
+
+// FlashList's setup supplies the layout measurements; its mock of the list itself is broken.
+jest.dontMock('@shopify/flash-list');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
