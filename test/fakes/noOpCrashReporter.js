@@ -1,0 +1,5 @@
+/** @type {import('../../services/platform/crashReporter').CrashReporter} */
+export const noOpCrashReporter = {
+    setDeviceSerial() {},
+    recordError() {},
+};
