@@ -1,0 +1,111 @@
+import { assertNotAborted, rejectOnAbort, rejectOnTimeout, waitMs } from '../../utils/abort';
+import { COMMAND_CHARACTERISTIC_UUID, SERVICE_UUID } from '../protocol/gatt';
+import { openConnection, requestMtu } from './blePlxConnection';
+import { isGenericGattError, toTransportError } from './blePlxErrors';
+import { TransportError } from './transport';
+
+const MAX_ATTEMPT_COUNT = 3;
+const RETRY_DELAY_MS = 500;
+const MAX_CANCEL_COUNT = 5;
+const CANCEL_INTERVAL_MS = 200;
+const DISCONNECT_TIMEOUT_MS = 2000;
+
+/** Resolves when `promise` settles or after `timeoutMs`, whichever is first. */
+function waitForSettlement(promise, timeoutMs) {
+    return Promise.allSettled([rejectOnTimeout(promise, timeoutMs, () => new Error(`pending after ${timeoutMs} ms`))]);
+}
+
+async function readLinkProperties(device, signal) {
+    await rejectOnAbort(device.discoverAllServicesAndCharacteristics(), signal);
+    const characteristics = await rejectOnAbort(device.characteristicsForService(SERVICE_UUID), signal);
+    const command = characteristics.find(({ uuid }) => uuid === COMMAND_CHARACTERISTIC_UUID);
+    if (!command) {
+        throw new TransportError('connect_failed', `device has no characteristic ${COMMAND_CHARACTERISTIC_UUID}`);
+    }
+    const mtu = await rejectOnAbort(requestMtu(device), signal);
+    return { mtu, supportsWriteWithoutResponse: command.isWritableWithoutResponse };
+}
+
+/**
+ * Implements the transport's `connect`. The library cancels by device id, not by attempt, so an attempt starts only
+ * after the previous one for that id is released.
+ */
+export function createConnector({ getManager, getRadioState }) {
+    const latestConnectPromises = new Map();
+    const releasePromises = new Map();
+
+    /** Converts `bleError`, and names the Bluetooth state as the cause where the library gives only a generic error. */
+    async function diagnoseError(bleError, fallbackCode) {
+        const state = await getRadioState();
+        return toTransportError(bleError, state === 'on' ? fallbackCode : state);
+    }
+
+    /** The result is meaningless: iOS rejects a cancel that succeeded. */
+    function cancelConnection(bleId) {
+        return waitForSettlement(getManager().cancelDeviceConnection(bleId), DISCONNECT_TIMEOUT_MS);
+    }
+
+    async function closeNativeConnection(bleId, connectPromise) {
+        let isConnecting = true;
+        const closePromise = Promise.allSettled([connectPromise]).then(async ([{ status }]) => {
+            isConnecting = false;
+            if (status === 'fulfilled' && latestConnectPromises.get(bleId) === connectPromise) {
+                await cancelConnection(bleId);
+            }
+        });
+        await cancelConnection(bleId);
+        // On Android a cancel can overtake its connect, so repeat it until the connect settles.
+        for (let cancelCount = 1; isConnecting && cancelCount < MAX_CANCEL_COUNT; cancelCount += 1) {
+            await waitForSettlement(connectPromise, CANCEL_INTERVAL_MS);
+            await cancelConnection(bleId);
+        }
+        if (!isConnecting) {
+            await closePromise;
+        }
+    }
+
+    async function runAttempt(bleId, { signal, refreshGatt, onData, onDisconnect }) {
+        await rejectOnAbort(Promise.resolve(releasePromises.get(bleId)), signal);
+        assertNotAborted(signal);
+        // On Android any option turns the real connection error into `OperationCancelled`.
+        const nativeOptions = refreshGatt ? { refreshGatt: 'OnConnected' } : undefined;
+        const connectPromise = getManager().connectToDevice(bleId, nativeOptions);
+        latestConnectPromises.set(bleId, connectPromise);
+
+        function releaseDevice() {
+            releasePromises.set(bleId, closeNativeConnection(bleId, connectPromise));
+            return releasePromises.get(bleId);
+        }
+
+        try {
+            const device = await rejectOnAbort(connectPromise, signal);
+            const linkProperties = await readLinkProperties(device, signal);
+            assertNotAborted(signal);
+            return openConnection({ device, linkProperties, onData, onDisconnect, releaseDevice, diagnoseError });
+        } catch (error) {
+            releaseDevice();
+            throw error;
+        }
+    }
+
+    async function connect(bleId, options) {
+        const { signal } = options;
+        const state = await rejectOnAbort(getRadioState(), signal);
+        if (state !== 'on') {
+            throw new TransportError(state, `cannot connect in Bluetooth state ${state}`);
+        }
+        for (let attemptNumber = 1; ; attemptNumber += 1) {
+            try {
+                return await runAttempt(bleId, options);
+            } catch (error) {
+                assertNotAborted(signal);
+                if (!isGenericGattError(error) || attemptNumber === MAX_ATTEMPT_COUNT) {
+                    throw await rejectOnAbort(diagnoseError(error, 'connect_failed'), signal);
+                }
+            }
+            await waitMs(RETRY_DELAY_MS, signal);
+        }
+    }
+
+    return { connect };
+}
