@@ -1,0 +1,1 @@
+"""Accounts and sessions for the Katovolt app."""
