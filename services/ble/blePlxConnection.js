@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { BleErrorCode, ConnectionPriority } from 'react-native-ble-plx';
 
 import { COMMAND_CHARACTERISTIC_UUID, RESPONSE_CHARACTERISTIC_UUID, SERVICE_UUID } from '../protocol/gatt';
-import { isConnectionError, toTransportError } from './blePlxErrors';
+import { hasSpecificCause, isConnectionError, toTransportError } from './blePlxErrors';
 import { TransportError } from './transport';
 
 const REQUESTED_MTU = 517;
@@ -25,7 +25,8 @@ export async function requestMtu(device) {
  *
  * @returns {import('./transport').TransportConnection}
  */
-export function openConnection({ device, linkProperties, onData, onDisconnect, releaseDevice, diagnoseError }) {
+export function openConnection({ device, linkProperties, onData, onDisconnect, releaseDevice, getFallbackCode }) {
+    const linkErrors = [];
     let { mtu } = linkProperties;
     let isDisconnectRequested = false;
     /** @type {?Promise<TransportError>} Set when the connection ends; later writes fail with its error. */
@@ -51,8 +52,10 @@ export function openConnection({ device, linkProperties, onData, onDisconnect, r
         return releaseDevice();
     }
 
-    async function reportLinkFailure(bleError) {
-        const error = await diagnoseError(bleError, 'link_lost');
+    async function reportLinkFailure() {
+        const fallbackCode = await getFallbackCode('link_lost');
+        // The other reports have arrived during that native call, and a later one can hold the cause.
+        const error = toTransportError(linkErrors.find(hasSpecificCause) ?? linkErrors[0], fallbackCode);
         if (!isDisconnectRequested) {
             onDisconnect(error);
         }
@@ -61,8 +64,9 @@ export function openConnection({ device, linkProperties, onData, onDisconnect, r
 
     /** One link loss arrives through the monitor, the disconnection event and each pending write. */
     function handleLinkFailure(bleError) {
+        linkErrors.push(bleError);
         if (!closeErrorPromise) {
-            closeConnection(reportLinkFailure(bleError));
+            closeConnection(reportLinkFailure());
         }
     }
 

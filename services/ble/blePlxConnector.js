@@ -1,7 +1,7 @@
 import { assertNotAborted, rejectOnAbort, rejectOnTimeout, waitMs } from '../../utils/abort';
 import { COMMAND_CHARACTERISTIC_UUID, SERVICE_UUID } from '../protocol/gatt';
 import { openConnection, requestMtu } from './blePlxConnection';
-import { isGenericGattError, toTransportError } from './blePlxErrors';
+import { isTransientConnectError, toTransportError } from './blePlxErrors';
 import { TransportError } from './transport';
 
 const MAX_ATTEMPT_COUNT = 3;
@@ -34,10 +34,10 @@ export function createConnector({ getManager, getRadioState }) {
     const latestConnectPromises = new Map();
     const releasePromises = new Map();
 
-    /** Converts `bleError`, and names the Bluetooth state as the cause where the library gives only a generic error. */
-    async function diagnoseError(bleError, fallbackCode) {
+    /** Returns the code for an error without a specific cause: the Bluetooth state, or `defaultCode` if that is `on`. */
+    async function getFallbackCode(defaultCode) {
         const state = await getRadioState();
-        return toTransportError(bleError, state === 'on' ? fallbackCode : state);
+        return state === 'on' ? defaultCode : state;
     }
 
     /** The result is meaningless: iOS rejects a cancel that succeeded. */
@@ -45,7 +45,8 @@ export function createConnector({ getManager, getRadioState }) {
         return waitForSettlement(getManager().cancelDeviceConnection(bleId), DISCONNECT_TIMEOUT_MS);
     }
 
-    async function closeNativeConnection(bleId, connectPromise) {
+    /** Ends an attempt that has no connection yet, and disconnects it if it succeeds regardless. */
+    async function cancelAttempt(bleId, connectPromise) {
         let isConnecting = true;
         const closePromise = Promise.allSettled([connectPromise]).then(async ([{ status }]) => {
             isConnecting = false;
@@ -53,11 +54,10 @@ export function createConnector({ getManager, getRadioState }) {
                 await cancelConnection(bleId);
             }
         });
-        await cancelConnection(bleId);
         // On Android a cancel can overtake its connect, so repeat it until the connect settles.
-        for (let cancelCount = 1; isConnecting && cancelCount < MAX_CANCEL_COUNT; cancelCount += 1) {
-            await waitForSettlement(connectPromise, CANCEL_INTERVAL_MS);
+        for (let cancelCount = 0; isConnecting && cancelCount < MAX_CANCEL_COUNT; cancelCount += 1) {
             await cancelConnection(bleId);
+            await waitForSettlement(connectPromise, CANCEL_INTERVAL_MS);
         }
         if (!isConnecting) {
             await closePromise;
@@ -71,17 +71,18 @@ export function createConnector({ getManager, getRadioState }) {
         const nativeOptions = refreshGatt ? { refreshGatt: 'OnConnected' } : undefined;
         const connectPromise = getManager().connectToDevice(bleId, nativeOptions);
         latestConnectPromises.set(bleId, connectPromise);
+        let device = null;
 
         function releaseDevice() {
-            releasePromises.set(bleId, closeNativeConnection(bleId, connectPromise));
+            releasePromises.set(bleId, device ? cancelConnection(bleId) : cancelAttempt(bleId, connectPromise));
             return releasePromises.get(bleId);
         }
 
         try {
-            const device = await rejectOnAbort(connectPromise, signal);
+            device = await rejectOnAbort(connectPromise, signal);
             const linkProperties = await readLinkProperties(device, signal);
             assertNotAborted(signal);
-            return openConnection({ device, linkProperties, onData, onDisconnect, releaseDevice, diagnoseError });
+            return openConnection({ device, linkProperties, onData, onDisconnect, releaseDevice, getFallbackCode });
         } catch (error) {
             releaseDevice();
             throw error;
@@ -99,8 +100,8 @@ export function createConnector({ getManager, getRadioState }) {
                 return await runAttempt(bleId, options);
             } catch (error) {
                 assertNotAborted(signal);
-                if (!isGenericGattError(error) || attemptNumber === MAX_ATTEMPT_COUNT) {
-                    throw await rejectOnAbort(diagnoseError(error, 'connect_failed'), signal);
+                if (!isTransientConnectError(error) || attemptNumber === MAX_ATTEMPT_COUNT) {
+                    throw toTransportError(error, await rejectOnAbort(getFallbackCode('connect_failed'), signal));
                 }
             }
             await waitMs(RETRY_DELAY_MS, signal);

@@ -35,12 +35,16 @@ export function toTransportError(bleError, fallbackCode) {
     return new TransportError(findSpecificCode(nativeCodes) ?? fallbackCode, message, { cause: bleError });
 }
 
-/** Returns whether the connection is unusable after an operation failed with `bleError`. */
-export function isConnectionError(bleError) {
-    return DISCONNECTED_CODES.includes(bleError.errorCode) || findSpecificCode(bleError) !== undefined;
+export function hasSpecificCause(bleError) {
+    return findSpecificCode(bleError) !== undefined;
 }
 
-/** Android's status 133 has no specific cause, and often does not recur. */
-export function isGenericGattError(bleError) {
-    return bleError.androidErrorCode === BleAndroidErrorCode.Error;
+/** Returns whether the connection is unusable after an operation failed with `bleError`. */
+export function isConnectionError(bleError) {
+    return DISCONNECTED_CODES.includes(bleError.errorCode) || hasSpecificCause(bleError);
+}
+
+/** Android's generic status 133 often does not recur, and "already connected" ends with the previous attempt. */
+export function isTransientConnectError({ errorCode, androidErrorCode }) {
+    return androidErrorCode === BleAndroidErrorCode.Error || errorCode === BleErrorCode.DeviceAlreadyConnected;
 }
