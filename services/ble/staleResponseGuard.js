@@ -15,7 +15,7 @@ export function createStaleResponseGuard() {
     return {
         /** @param {import('./LinkRequest').LinkRequest} request A request that has left the window. */
         recordRelease(request, isAnswered) {
-            if (isAnswered) {
+            if (isAnswered || request.firstBusyAtMs !== null) {
                 // The device answers in order, so no response to an earlier request can follow this one.
                 unansweredCommands.clear();
                 lastAnsweredCommand = request.command;
