@@ -89,7 +89,7 @@ export function createConnector({ getManager, getRadioState }) {
         }
     }
 
-    async function connect(bleId, options) {
+    async function connectWithRetries(bleId, options) {
         const { signal } = options;
         const state = await rejectOnAbort(getRadioState(), signal);
         if (state !== 'on') {
@@ -108,5 +108,5 @@ export function createConnector({ getManager, getRadioState }) {
         }
     }
 
-    return { connect };
+    return { connect: connectWithRetries };
 }
