@@ -49,6 +49,7 @@ def create_app() -> FastAPI:
                 yield {"context": ServerContext(settings, database_factory, hashing_queue)}
             finally:
                 cleanup_task.cancel()
+                await asyncio.wait([cleanup_task])
                 hashing_queue.stop_thread()
 
     app = create_api(lifespan)

@@ -1,0 +1,35 @@
+import pytest
+from pydantic import ValidationError
+
+from katovolt_server.app import create_app
+from katovolt_server.settings import DatabaseSettings
+
+
+@pytest.mark.parametrize("variable_name", ["SIGNING_SECRET", "DATABASE_URL"])
+def test_server_does_not_start_without_a_required_setting(monkeypatch, variable_name):
+    monkeypatch.delenv(variable_name)
+
+    with pytest.raises(ValidationError, match=variable_name.lower()):
+        create_app()
+
+
+@pytest.mark.parametrize("signing_secret", ["abcdefghijklmnopqrstuvwxyz01234", "changeme" * 5])
+def test_server_rejects_a_weak_secret_without_printing_it(monkeypatch, signing_secret):
+    monkeypatch.setenv("SIGNING_SECRET", signing_secret)
+
+    with pytest.raises(ValidationError, match="at least 32 characters") as error:
+        create_app()
+
+    assert signing_secret not in str(error.value)
+
+
+@pytest.mark.parametrize("scheme", ["postgres", "postgresql", "postgresql+psycopg"])
+def test_postgresql_url_selects_psycopg(scheme):
+    settings = DatabaseSettings(database_url=f"{scheme}://db.example/katovolt?sslmode=require")
+
+    assert settings.database_url.get_secret_value() == "postgresql+psycopg://db.example/katovolt?sslmode=require"
+
+
+def test_url_of_another_database_system_is_rejected():
+    with pytest.raises(ValidationError, match="must start with postgresql://"):
+        DatabaseSettings(database_url="sqlite:///katovolt.db")
