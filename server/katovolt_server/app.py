@@ -1,6 +1,7 @@
 """The application factory: `uvicorn --factory katovolt_server.app:create_app`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -45,6 +46,8 @@ def create_app() -> FastAPI:
             await delete_expired_rows(database_factory, settings)
             cleanup_task = asyncio.create_task(run_periodic_cleanup(database_factory, settings))
             hashing_queue = HashingQueue()
+            # A full garbage collection would otherwise traverse every imported module and stall all requests.
+            gc.freeze()
             try:
                 yield {"context": ServerContext(settings, database_factory, hashing_queue)}
             finally:

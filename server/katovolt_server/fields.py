@@ -35,5 +35,5 @@ NewUsername = Annotated[Username, AfterValidator(validate_username)]
 DisplayName = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=100), AfterValidator(validate_display_name)
 ]
-Password = Annotated[str, Field(min_length=1, max_length=128, repr=False, json_schema_extra={"format": "password"})]
+Password = Annotated[str, Field(min_length=1, max_length=128, json_schema_extra={"format": "password"})]
 NewPassword = Annotated[Password, Field(min_length=10)]

@@ -27,15 +27,16 @@ async def log_in(body: LoginRequest, database: Database, throttle: Throttle, con
         password_hash = account.password_hash if account else None
         is_password_correct = await context.hashing_queue.verify_password(body.password, password_hash)
 
-    if account is None or not is_password_correct:
-        await throttle.commit_failure(body.username)
-        raise ApiError(ErrorCode.INVALID_CREDENTIALS)
-    if account.is_disabled:
-        raise ApiError(ErrorCode.ACCOUNT_DISABLED)
+        if account is None or not is_password_correct:
+            await throttle.commit_failure(body.username)
+            raise ApiError(ErrorCode.INVALID_CREDENTIALS)
+        if account.is_disabled:
+            raise ApiError(ErrorCode.ACCOUNT_DISABLED)
 
-    await throttle.clear_failures(body.username)
-    session = create_session(database, account)
-    await database.commit()
+        await throttle.clear_failures(body.username)
+        session = create_session(database, account)
+        await database.commit()
+
     return LoginResponse(
         token=encode_token(TokenClaims(account.id, session.id), context.settings.signing_secret),
         expires_at=calculate_expiry(session, context.settings),
