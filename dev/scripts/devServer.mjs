@@ -1,11 +1,15 @@
 // The accounts server with development settings, for `npm run dev`, the end-to-end tests and the benchmark.
 import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
 import { runServerModule } from '../../scripts/serverPython.mjs';
 
-const DEFAULT_DATABASE_URL = 'postgresql:///katovolt_dev';
+export const SERVER_PACKAGES = ['alembic', 'fastapi', 'psycopg', 'uvicorn'];
+export const SERVER_ARGUMENTS = ['-m', 'uvicorn', '--factory', 'katovolt_server.app:create_app'];
+
+const DEFAULT_DATABASE_NAME = 'katovolt_dev';
 const DATABASE_URL_PATTERN = /^(?<server>postgres(?:ql)?(?:\+psycopg)?:\/\/[^/?]*)\/?(?<name>[^?]*)(?<query>.*)$/;
 const TEMPORARY_DATABASE_PREFIX = 'katovolt_tmp_';
 // Public, like the test logins. It is constant so that sessions survive a restart.
@@ -15,12 +19,12 @@ const POLL_INTERVAL_MS = 200;
 
 /** Returns DATABASE_URL or its default. `databaseName` selects another database on the same server. */
 export function getDatabaseUrl(databaseName) {
-    const match = DATABASE_URL_PATTERN.exec(process.env.DATABASE_URL?.trim() || DEFAULT_DATABASE_URL);
+    const match = DATABASE_URL_PATTERN.exec(process.env.DATABASE_URL?.trim() || 'postgresql://');
     if (!match) {
         throw new Error('DATABASE_URL must start with postgresql:// or postgres://.');
     }
     const { server, name, query } = match.groups;
-    return `${server}/${databaseName ?? (name || 'katovolt_dev')}${query}`;
+    return `${server}/${databaseName ?? (name || DEFAULT_DATABASE_NAME)}${query}`;
 }
 
 /**
@@ -62,7 +66,9 @@ export function runAdminCommand(commandArguments, { password } = {}) {
     });
 }
 
-export const SERVER_ARGUMENTS = ['-m', 'uvicorn', '--factory', 'katovolt_server.app:create_app'];
+export function readTestLogins() {
+    return JSON.parse(readFileSync(new URL('../testLogins.json', import.meta.url), 'utf8'));
+}
 
 export function createServerEnvironment({ databaseUrl, host, port, corsOrigins = [] }) {
     return {

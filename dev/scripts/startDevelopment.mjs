@@ -1,5 +1,5 @@
 // Starts the accounts server and the dev entry. docs/server.md lists the environment variables.
-import { cpSync, readFileSync } from 'node:fs';
+import { cpSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -14,7 +14,9 @@ import {
     getDatabaseUrl,
     getTemporaryDatabaseUrl,
     prepareDatabase,
+    readTestLogins,
     SERVER_ARGUMENTS,
+    SERVER_PACKAGES,
     waitForUrl,
 } from './devServer.mjs';
 import { formatOrigin, listLocalOrigins, requireFreePort } from './network.mjs';
@@ -32,12 +34,11 @@ async function printSummaryWhenReady({ apiHost, apiPort, previewPort }, signal) 
     const previewUrl = formatOrigin('localhost', previewPort);
     await Promise.all([waitForUrl(`${apiUrl}/health`, signal), waitForUrl(`${previewUrl}/status`, signal)]);
 
-    const logins = JSON.parse(readFileSync(join(ROOT_DIRECTORY, 'dev/testLogins.json'), 'utf8'));
     const lines = [
         'Katovolt is running. Press Ctrl-C to stop it.',
         `  Preview  ${previewUrl}`,
         `  Server   ${apiUrl}`,
-        ...logins.map(({ username, password }) => `  Login    ${username} / ${password}`),
+        ...readTestLogins().map(({ username, password }) => `  Login    ${username} / ${password}`),
     ];
     console.log(`\n${lines.join('\n')}\n`);
 }
@@ -73,7 +74,7 @@ async function main() {
     const { values: options } = parseArgs({ options: { 'temporary-database': { type: 'boolean' } } });
     const isTemporary = options['temporary-database'];
 
-    requireServerPackages(['alembic', 'fastapi', 'psycopg', 'uvicorn']);
+    requireServerPackages(SERVER_PACKAGES);
     const apiHost = process.env.API_HOST || '127.0.0.1';
     const config = {
         apiHost,
