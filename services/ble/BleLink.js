@@ -1,14 +1,11 @@
 import { assertNotAborted, createCancellationError } from '../../utils/abort';
-import { COMMAND, isWindowedCommand, MAX_WINDOW_SIZE } from '../protocol/commands';
+import { isWindowedCommand, MAX_WINDOW_SIZE } from '../protocol/commands';
 import { createFrameDecoder } from '../protocol/frame';
-import { encodeArchivePageRequest, MAX_UINT32 } from '../protocol/requests';
 import { createAbortRegistry } from './abortRegistry';
 import { LinkRequest } from './LinkRequest';
 import { createRequestWindow } from './requestWindow';
 import { createStaleResponseGuard } from './staleResponseGuard';
 import { TransportError } from './transport';
-
-function ignoreResult() {}
 
 /**
  * Exchanges requests and responses over one transport connection. It decides when a request may enter the request
@@ -28,7 +25,6 @@ export class BleLink {
     #abortRegistry = createAbortRegistry((request) => this.#cancelRequest(request));
     #guard = createStaleResponseGuard();
     #admissionTimerId = null;
-    #barrierCount = 0;
     #decoder = createFrameDecoder({
         onFrame: (command, payload) => this.#window?.handleFrame(command, payload),
         onBadCrc: () => this.#window?.retryOldestRequest(),
@@ -113,7 +109,7 @@ export class BleLink {
                 this.#admissionTimerId ??= setTimeout(() => this.#admitRequests(), delayMs);
                 return;
             }
-            const request = needsBarrier ? this.#createBarrierRequest() : this.#waitingRequests.shift();
+            const request = needsBarrier ? this.#guard.createBarrierRequest() : this.#waitingRequests.shift();
             this.#windowCommand = request.command;
             this.#window.addRequest(request);
         }
@@ -126,16 +122,6 @@ export class BleLink {
         }
         const slotCount = command === this.#windowCommand && isWindowedCommand(command) ? this.windowSize : 1;
         return this.#window.getRequestCount() < slotCount;
-    }
-
-    /**
-     * Returns a read of an archive index that no device holds and that this link has not used. The device answers in
-     * order and repeats the index in its refusal, so that response proves that no earlier one is still in flight.
-     */
-    #createBarrierRequest() {
-        this.#barrierCount += 1;
-        const payload = encodeArchivePageRequest(MAX_UINT32 - this.#barrierCount, 1);
-        return new LinkRequest({ command: COMMAND.ARCHIVE_PAGE, payload, resolve: ignoreResult, reject: ignoreResult });
     }
 
     #cancelRequest(request) {
