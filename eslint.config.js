@@ -19,6 +19,7 @@ const DIRECTORY_LAYERS = [
     ['features/visits'],
     ['features/home', 'features/device', 'features/settings'],
     ['stores', 'app'],
+    ['AppProviders.jsx', 'nativeAdapters.js'],
     ['App.jsx'],
     ['index.js', 'dev'],
     ['test'],
@@ -89,11 +90,17 @@ module.exports = defineConfig([
     },
     {
         files: ['**/*.test.{js,jsx}'],
-        ...jestPlugin.configs['flat/recommended'],
+        extends: [jestPlugin.configs['flat/recommended']],
+        // A test beside its module imports the simulator and the fakes.
+        rules: { 'import/no-restricted-paths': 'off' },
     },
     {
         files: ['**/*.config.js', '**/*.mjs', 'plugins/**', 'benchmarks/**'],
         languageOptions: { globals: globals.node },
+        rules: { 'no-console': 'off' },
+    },
+    {
+        files: ['dev/**'],
         rules: { 'no-console': 'off' },
     },
 ]);

@@ -16,3 +16,13 @@ export class AppError extends Error {
 export function getErrorCode(error) {
     return error instanceof AppError ? error.code : 'unexpected';
 }
+
+/**
+ * Returns the part of an error that stores keep and the UI translates.
+ *
+ * @typedef {{ code: string, details?: object }} ErrorInfo
+ * @returns {ErrorInfo}
+ */
+export function getErrorInfo(error) {
+    return { code: getErrorCode(error), details: error instanceof AppError ? error.details : {} };
+}
