@@ -1,0 +1,29 @@
+import { useId } from 'react';
+import { StyleSheet } from 'react-native';
+import { Defs, Ellipse, RadialGradient, Stop, Svg } from 'react-native-svg';
+
+import { useTheme } from '../hooks/useTheme';
+
+const RADIUS_X = 300;
+const RADIUS_Y = 200;
+
+export default function HeaderGlow() {
+    const { colors, glowOpacity } = useTheme();
+    const gradientId = useId();
+
+    return (
+        <Svg aria-hidden width={RADIUS_X * 2} height={RADIUS_Y} style={styles.glow}>
+            <Defs>
+                <RadialGradient id={gradientId}>
+                    <Stop offset={0} stopColor={colors.brand} stopOpacity={glowOpacity} />
+                    <Stop offset={1} stopColor={colors.brand} stopOpacity={0} />
+                </RadialGradient>
+            </Defs>
+            <Ellipse cx={RADIUS_X} cy={0} rx={RADIUS_X} ry={RADIUS_Y} fill={`url(#${gradientId})`} />
+        </Svg>
+    );
+}
+
+const styles = StyleSheet.create({
+    glow: { position: 'absolute', top: 0, left: '50%', marginLeft: -RADIUS_X, pointerEvents: 'none' },
+});

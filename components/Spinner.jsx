@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { useTheme } from '../hooks/useTheme';
+
+export default function Spinner({ tone = 'accent', size = 'small' }) {
+    const { t } = useTranslation();
+    const { colors } = useTheme();
+
+    return <ActivityIndicator color={colors[tone]} size={size} aria-label={t('common.inProgress')} />;
+}
