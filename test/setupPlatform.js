@@ -1,5 +1,6 @@
 require('@shopify/react-native-skia/jestSetup.js');
 require('@shopify/flash-list/jestSetup.js');
+require('./fakes/fakeAndroidDatePicker');
 
 // FlashList's setup supplies the layout measurements; its mock of the list itself is broken.
 jest.dontMock('@shopify/flash-list');
@@ -8,3 +9,5 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);

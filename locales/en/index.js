@@ -1,5 +1,14 @@
+export { default as archives } from './archives.json';
 export { default as auth } from './auth.json';
+export { default as clock } from './clock.json';
 export { default as common } from './common.json';
+export { default as configuration } from './configuration.json';
 export { default as connection } from './connection.json';
+export { default as device } from './device.json';
+export { default as firmware } from './firmware.json';
 export { default as home } from './home.json';
+export { default as live } from './live.json';
 export { default as protection } from './protection.json';
+export { default as report } from './report.json';
+export { default as settings } from './settings.json';
+export { default as visits } from './visits.json';

@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next';
+
+import ScreenHeader from '../../components/ScreenHeader';
+import TabScreen from '../connection/components/TabScreen';
+
+export default function DeviceScreen() {
+    const { t } = useTranslation();
+
+    return <TabScreen header={<ScreenHeader overline="Katovolt" title={t('common.tabs.device')} />} />;
+}

@@ -1,0 +1,22 @@
+import HomeHeader from './components/HomeHeader';
+import NearbyDevices from './components/NearbyDevices';
+import RecentDevices from './components/RecentDevices';
+import ScanSection from './components/ScanSection';
+import ScrollContent from '../../components/ScrollContent';
+import SessionExpiryNotice from '../auth/components/SessionExpiryNotice';
+import ClockDriftNotice from '../clock/components/ClockDriftNotice';
+import TabScreen from '../connection/components/TabScreen';
+
+export default function HomeScreen() {
+    return (
+        <TabScreen header={<HomeHeader />}>
+            <ScrollContent>
+                <SessionExpiryNotice />
+                <ClockDriftNotice />
+                <ScanSection />
+                <NearbyDevices />
+                <RecentDevices />
+            </ScrollContent>
+        </TabScreen>
+    );
+}

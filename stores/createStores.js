@@ -1,0 +1,72 @@
+import { createLifecycleStore } from './lifecycleStore';
+import { createToastStore } from './toastStore';
+import { createAuthStore } from '../features/auth/authStore';
+import { createDeviceConfigStore } from '../features/configuration/deviceConfigStore';
+import { createBluetoothStore } from '../features/connection/bluetoothStore';
+import { createConnectionStore } from '../features/connection/connectionStore';
+import { createDeviceHistoryStore } from '../features/connection/deviceHistoryStore';
+import { selectIsChangingDevice } from '../features/connection/operationSlice';
+import { createScanStore } from '../features/connection/scanStore';
+import { createPreferencesStore } from '../features/preferences/preferencesStore';
+import { createCriteriaStore } from '../features/protection/criteriaStore';
+import { CONFIGURATION_STORE_FACTORIES } from '../features/configuration/storeFactories';
+import { LIVE_STORE_FACTORIES } from '../features/live/storeFactories';
+import { ARCHIVE_STORE_FACTORIES } from '../features/archives/storeFactories';
+import { DEVICE_STORE_FACTORIES } from '../features/device/storeFactories';
+import { VISIT_STORE_FACTORIES } from '../features/visits/storeFactories';
+import { SETTINGS_STORE_FACTORIES } from '../features/settings/storeFactories';
+import { createI18n } from '../locales/createI18n';
+import { createDeviceKeyStore } from '../services/device/deviceKeyStore';
+import { createKeyValueStorage } from '../services/storage/keyValueStorage';
+import { waitForState } from '../utils/store';
+
+// Each factory receives the services and the stores on earlier lines, by name.
+const STORE_FACTORIES = {
+    lifecycle: createLifecycleStore,
+    toasts: createToastStore,
+    preferences: createPreferencesStore,
+    auth: createAuthStore,
+    bluetooth: createBluetoothStore,
+    deviceHistory: createDeviceHistoryStore,
+    connection: createConnectionStore,
+    scan: createScanStore,
+    criteria: createCriteriaStore,
+    deviceConfig: createDeviceConfigStore,
+    ...CONFIGURATION_STORE_FACTORIES,
+    ...LIVE_STORE_FACTORIES,
+    ...ARCHIVE_STORE_FACTORIES,
+    ...DEVICE_STORE_FACTORIES,
+    ...VISIT_STORE_FACTORIES,
+    ...SETTINGS_STORE_FACTORIES,
+};
+
+/** Creates every store from the entry point's adapters and the system services. `startStores` then loads them. */
+export function createStores(dependencies) {
+    const stores = {};
+    const services = {
+        ...dependencies,
+        i18n: createI18n(dependencies.getLanguageCode()),
+        storage: createKeyValueStorage(dependencies.asyncStorage),
+        keyStore: createDeviceKeyStore(dependencies.secureStore),
+        showError: (error) => stores.toasts.getState().showError(error),
+        waitUntilInterruptible: () => waitForState(stores.connection, (state) => !selectIsChangingDevice(state)),
+    };
+    for (const [name, createStore] of Object.entries(STORE_FACTORIES)) {
+        stores[name] = createStore({ ...services, ...stores });
+    }
+    disconnectOnSignOut(stores);
+    return { stores, i18n: services.i18n };
+}
+
+/** The features drop their in-memory device state when the connection's device changes, so this clears it all. */
+function disconnectOnSignOut({ auth, connection, scan }) {
+    auth.subscribe(
+        (state) => state.user === null,
+        (isSignedOut) => {
+            if (isSignedOut) {
+                scan.getState().resetScan();
+                connection.getState().resetConnection();
+            }
+        },
+    );
+}
