@@ -1,1 +1,3 @@
-export const LIVE_STORE_FACTORIES = {};
+import { createLiveStore } from './liveStore';
+
+export const LIVE_STORE_FACTORIES = { live: createLiveStore };
