@@ -1,1 +1,7 @@
-export const CONFIGURATION_STORE_FACTORIES = {};
+import { createChangeLogStore } from './changeLogStore';
+import { createTemplatesStore } from './templatesStore';
+
+export const CONFIGURATION_STORE_FACTORIES = {
+    changeLog: createChangeLogStore,
+    templates: createTemplatesStore,
+};
