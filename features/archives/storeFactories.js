@@ -1,1 +1,7 @@
-export const ARCHIVE_STORE_FACTORIES = {};
+import { createArchivesStore } from './archivesStore';
+import { createDownloadStore } from './downloadStore';
+
+export const ARCHIVE_STORE_FACTORIES = {
+    archives: createArchivesStore,
+    download: createDownloadStore,
+};
