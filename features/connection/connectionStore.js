@@ -18,6 +18,8 @@ export function selectIsConnecting({ state }) {
     return state === 'connecting' || state === 'handshaking' || state === 'reconnecting';
 }
 
+const selectIsLinkInUse = (state) => state.client !== null || selectIsConnecting(state);
+
 export function createConnectionStore(dependencies) {
     const { transport, keyStore, getRandomBytes, crashReporter, showError } = dependencies;
     const { lifecycle, bluetooth, deviceHistory } = dependencies;
@@ -37,8 +39,9 @@ export function createConnectionStore(dependencies) {
 
         /** Resolves with true once connected. `replaceKey` provisions a new device key ("Pair again"). */
         async connectToDevice(device, { replaceKey = false } = {}) {
-            if (get().client && get().device.bleId === device.bleId) {
-                return true;
+            if (selectIsLinkInUse(get()) && get().device.bleId === device.bleId) {
+                const finalState = await waitForState(store, (state) => !selectIsConnecting(state));
+                return finalState.client !== null && finalState.device.bleId === device.bleId;
             }
             if (get().activeOperation) {
                 showError(new AppError('operation_in_progress', `operation ${get().activeOperation} is active`));
@@ -47,7 +50,12 @@ export function createConnectionStore(dependencies) {
             return openLink({ state: 'connecting', device, runPolicy: runFirstConnect, replaceKey });
         },
 
-        reconnectDevice: () => openLink({ state: 'reconnecting', device: get().device, runPolicy: runReconnect }),
+        reconnectDevice() {
+            const { device, error } = get();
+            // This error occurs only without a stored key, or after the user confirmed "Pair again".
+            const replaceKey = error?.code === 'pairing_mode_required';
+            return openLink({ state: 'reconnecting', device, runPolicy: runReconnect, replaceKey });
+        },
 
         /** Serves both Disconnect and Cancel. */
         disconnectDevice() {
@@ -139,6 +147,14 @@ export function createConnectionStore(dependencies) {
         }
     }
 
+    function handleBluetoothChange(bluetoothState, previousBluetoothState) {
+        if (bluetoothState !== 'on' && selectIsLinkInUse(store.getState())) {
+            failLink(createUnavailableError(bluetoothState));
+        } else if (bluetoothState === 'on' && store.getState().error?.code === previousBluetoothState) {
+            closeLink({ state: 'idle' });
+        }
+    }
+
     /** Replaces the current link or attempt with a new one, and resolves with true if it connects. */
     async function openLink({ state, device, runPolicy, ...connectOptions }) {
         closeLink({ state, device });
@@ -188,15 +204,7 @@ export function createConnectionStore(dependencies) {
         (state) => state.device?.serial ?? null,
         (serial) => crashReporter.setDeviceSerial(serial),
     );
-    bluetooth.subscribe(
-        ({ state }) => state,
-        (bluetoothState) => {
-            const isLinkInUse = store.getState().client || selectIsConnecting(store.getState());
-            if (bluetoothState !== 'on' && isLinkInUse) {
-                failLink(createUnavailableError(bluetoothState));
-            }
-        },
-    );
+    bluetooth.subscribe(({ state }) => state, handleBluetoothChange);
     return store;
 }
 

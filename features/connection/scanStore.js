@@ -1,3 +1,4 @@
+import { selectIsConnecting } from './connectionStore';
 import { sortBySignal, sortBySignalWithHysteresis } from './deviceOrder';
 import { createStoreHook } from '../../hooks/useStores';
 import { decodeAdvertisedSerial } from '../../services/protocol/gatt';
@@ -63,7 +64,11 @@ export function createScanStore({ transport, crashReporter, bluetooth, connectio
 
             async startScan() {
                 const bluetoothState = await bluetooth.getState().requestAccess();
-                if (bluetoothState !== 'on' || get().status === 'scanning') {
+                if (
+                    bluetoothState !== 'on' ||
+                    get().status === 'scanning' ||
+                    selectIsConnecting(connection.getState())
+                ) {
                     return;
                 }
                 devicesByBleId.clear();
@@ -95,10 +100,7 @@ export function createScanStore({ transport, crashReporter, bluetooth, connectio
         (isScanning) => connection.getState().setScanning(isScanning),
     );
     // Scanning while connecting slows the connection and makes Android's status 133 more frequent.
-    connection.subscribe(
-        ({ state }) => state,
-        (state) => state === 'connecting' && store.getState().stopScan(),
-    );
+    connection.subscribe(selectIsConnecting, (isConnecting) => isConnecting && store.getState().stopScan());
     bluetooth.subscribe(
         ({ state }) => state,
         (state) => state !== 'on' && store.getState().resetScan(),

@@ -4,7 +4,8 @@ import { AppError } from '../../utils/errors';
  * The contract between the app and a Bluetooth stack. A transport moves bytes and knows nothing about frames.
  *
  * @typedef {object} Transport
- * @property {() => Promise<BluetoothState>} getState Never prompts the user and always settles.
+ * @property {() => Promise<BluetoothState>} getState Always settles. On iOS the transport's first use shows
+ *     the permission prompt.
  * @property {(listener: () => void) => () => void} onStateChange Signals that `getState` may have a new result.
  *     Returns the unsubscribe function.
  * @property {() => Promise<void>} requestPermissions Shows the system prompt if one is needed; `getState` has the result.
