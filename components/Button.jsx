@@ -51,7 +51,7 @@ const useStyles = createStylesHook((colors) => ({
     content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 7 },
     label: { flexShrink: 1, textAlign: 'center' },
     large: { minHeight: SIZE.button, paddingHorizontal: 20 },
-    medium: { minHeight: SIZE.touchTarget, paddingHorizontal: 20 },
+    medium: { minHeight: SIZE.touchTarget, paddingHorizontal: 16 },
     small: { minHeight: 40, paddingHorizontal: 13 },
     primary: { backgroundColor: colors.brand },
     secondary: { backgroundColor: colors.surfaceRaised },

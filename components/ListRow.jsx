@@ -6,17 +6,15 @@ import ThemedIcon from './ThemedIcon';
 import ThemedText from './ThemedText';
 import TouchTarget from './TouchTarget';
 import { SPACING } from '../constants/layout';
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 
 /** `leading` replaces the icon. A row with `onPress` is a button, and ends in a chevron unless it has `trailing`. */
 export default function ListRow({ icon, iconTone, leading, title, titleTone, subtitle, trailing, ...containerProps }) {
-    const isCompact = useIsCompactLayout();
     const { onPress, disabled } = containerProps;
     const Container = onPress ? TouchTarget : View;
 
     return (
         <Container style={styles.row} {...containerProps}>
-            {leading ?? (icon && <IconCircle icon={icon} tone={iconTone} size={isCompact ? 36 : 44} />)}
+            {leading ?? (icon && <IconCircle icon={icon} tone={iconTone} />)}
             <View style={styles.text}>
                 <ThemedText variant="rowTitle" tone={disabled ? 'textSecondary' : titleTone}>
                     {title}

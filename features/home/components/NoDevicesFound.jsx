@@ -3,34 +3,20 @@ import Power from 'lucide-react-native/icons/power';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import TipList from './TipList';
 import EmptyState from '../../../components/EmptyState';
-import IconCircle from '../../../components/IconCircle';
-import ThemedText from '../../../components/ThemedText';
-import { SPACING } from '../../../constants/layout';
-
-const TIPS = [
-    { icon: Footprints, textKey: 'home.noDevices.distanceTip' },
-    { icon: Power, textKey: 'home.noDevices.powerTip' },
-    { icon: Smartphone, textKey: 'home.noDevices.otherPhoneTip' },
-];
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 export default function NoDevicesFound() {
     const { t } = useTranslation();
-    const tips = TIPS.map(({ icon, textKey }) => (
-        <View key={textKey} style={styles.tip}>
-            <IconCircle icon={icon} size={36} />
-            <ThemedText tone="textSecondary" style={styles.tipText}>
-                {t(textKey)}
-            </ThemedText>
-        </View>
-    ));
+    const title = t('home.noDevices.title');
+    const tips = [
+        { icon: Footprints, text: t('home.noDevices.distanceTip') },
+        { icon: Power, text: t('home.noDevices.powerTip') },
+        { icon: Smartphone, text: t('home.noDevices.otherPhoneTip') },
+    ];
+    useAnnouncement(title);
 
-    return <EmptyState icon={SearchX} title={t('home.noDevices.title')} details={tips} />;
+    return <EmptyState icon={SearchX} title={title} details={<TipList tips={tips} />} />;
 }
-
-const styles = StyleSheet.create({
-    tip: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-    tipText: { flex: 1 },
-});

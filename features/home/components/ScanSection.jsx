@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import BluetoothUnavailable from './BluetoothUnavailable';
+import GettingStarted from './GettingStarted';
 import NoDevicesFound from './NoDevicesFound';
 import ScanPulse from './ScanPulse';
 import Button from '../../../components/Button';
@@ -10,6 +11,7 @@ import ListRow from '../../../components/ListRow';
 import { useBluetoothStore } from '../../connection/bluetoothStore';
 import ConnectionFailure from '../../connection/components/ConnectionFailure';
 import { selectIsConnecting, useConnectionStore } from '../../connection/connectionStore';
+import { useDeviceHistoryStore } from '../../connection/deviceHistoryStore';
 import { useScanStore } from '../../connection/scanStore';
 
 /** The Bluetooth state, the Scan button and the outcome of the last scan or connection. */
@@ -18,6 +20,7 @@ export default function ScanSection() {
     const bluetoothState = useBluetoothStore(({ state }) => state);
     const isConnecting = useConnectionStore(selectIsConnecting);
     const { status, devices, error, startScan, stopScan } = useScanStore();
+    const hasHistory = useDeviceHistoryStore((history) => history.devices.length > 0);
     const isScanning = status === 'scanning';
     const emptySubtitle = isScanning ? t('home.scanning') : t('home.scanPrompt');
 
@@ -42,7 +45,8 @@ export default function ScanSection() {
                 />
             </ListGroup>
             {error && <ErrorNotice error={error} />}
-            {status === 'completed' && devices.length === 0 && <NoDevicesFound />}
+            {devices.length === 0 && status === 'completed' && <NoDevicesFound />}
+            {devices.length === 0 && status !== 'completed' && !hasHistory && <GettingStarted />}
         </>
     );
 }
