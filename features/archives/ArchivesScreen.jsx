@@ -1,10 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import { isSameDay } from 'date-fns/isSameDay';
+import { useRouter } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { useArchivesStore } from './archivesStore';
+import DeleteSessionSheet from './components/DeleteSessionSheet';
+import DownloadCard from './components/DownloadCard';
+import SessionListItem from './components/SessionListItem';
+import EmptyState from '../../components/EmptyState';
 import ScreenHeader from '../../components/ScreenHeader';
+import { SPACING } from '../../constants/layout';
+import { useContentStyle } from '../../hooks/useContentStyle';
+import { useNowMs } from '../../hooks/useNowMs';
+import { playHaptic } from '../../services/platform/haptics';
 import TabScreen from '../connection/components/TabScreen';
+
+// Anchoring the scroll position to the first row would push the download card out of view when a session is added.
+const NO_SCROLL_ANCHOR = { disabled: true };
 
 export default function ArchivesScreen() {
     const { t } = useTranslation();
+    const router = useRouter();
+    const nowMs = useNowMs();
+    const contentStyle = useContentStyle();
+    const sessions = useArchivesStore((state) => state.sessions);
+    // The session stays set while its sheet closes.
+    const [deletion, setDeletion] = useState(null);
 
-    return <TabScreen header={<ScreenHeader overline="Katovolt" title={t('common.tabs.archives')} />} />;
+    const openSession = useCallback((sessionId) => router.navigate(`/archives/${sessionId}`), [router]);
+    const requestDeletion = useCallback((session) => {
+        playHaptic('selection');
+        setDeletion({ session, isOpen: true });
+    }, []);
+
+    function renderSession({ item: session, index }) {
+        return (
+            <SessionListItem
+                session={session}
+                isFirstOfDay={index === 0 || !isSameDay(session.downloadedAt, sessions[index - 1].downloadedAt)}
+                nowMs={nowMs}
+                onOpen={openSession}
+                onDelete={requestDeletion}
+            />
+        );
+    }
+
+    return (
+        <TabScreen
+            header={
+                <ScreenHeader
+                    overline={t('archives.sessionCount', { count: sessions.length })}
+                    title={t('common.tabs.archives')}
+                />
+            }
+        >
+            <FlashList
+                data={sessions}
+                keyExtractor={(session) => session.id}
+                renderItem={renderSession}
+                maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+                contentContainerStyle={contentStyle}
+                ListHeaderComponent={
+                    <View style={styles.listHeader}>
+                        <DownloadCard nowMs={nowMs} onOpenSession={openSession} />
+                    </View>
+                }
+                ListEmptyComponent={
+                    <EmptyState
+                        icon={Archive}
+                        title={t('archives.empty.title')}
+                        message={t('archives.empty.message')}
+                    />
+                }
+            />
+            {deletion && (
+                <DeleteSessionSheet {...deletion} onClose={() => setDeletion({ ...deletion, isOpen: false })} />
+            )}
+        </TabScreen>
+    );
 }
+
+const styles = StyleSheet.create({
+    listHeader: { paddingBottom: SPACING.gap },
+});

@@ -3,6 +3,7 @@ import { createStoreHook } from '../../hooks/useStores';
 import { isCancellation } from '../../utils/abort';
 import { getErrorInfo } from '../../utils/errors';
 import { createSelectorStore } from '../../utils/store';
+import { selectIsChangingDevice } from '../connection/operationSlice';
 
 /**
  * @typedef {import('./archiveDownload').DownloadSummary & {
@@ -73,13 +74,14 @@ export function createDownloadStore({ connection, archives, createUuid }) {
         }
     }
 
-    // A result describes one connection and what the phone held then.
+    // A result is outdated by another device, connection or operation, and by a deletion.
     const clearResult = () => store.setState({ result: null });
     connection.subscribe((state) => state.device?.serial, clearResult);
     connection.subscribe(
         (state) => state.client,
         (client) => client && clearResult(),
     );
+    connection.subscribe(selectIsChangingDevice, clearResult);
     archives.subscribe(
         (state) => state.sessions.length,
         (sessionCount, previousCount) => sessionCount < previousCount && clearResult(),

@@ -40,8 +40,3 @@ export function extendSparkline(sparkline, recordCount, offMv) {
     }
     return { bucketLength, sumsMv, counts };
 }
-
-/** Returns the mean OFF potential of each bucket; null for one without a measured value. */
-export function calculateBucketMeans({ sumsMv, counts }) {
-    return counts.map((count, bucketIndex) => (count === 0 ? null : sumsMv[bucketIndex] / count));
-}

@@ -1,0 +1,35 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import SessionCard from './SessionCard';
+import SectionHeader from '../../../components/SectionHeader';
+import { SPACING } from '../../../constants/layout';
+import { useFormatters } from '../../preferences/useFormatters';
+
+function SessionListItem({ session, isFirstOfDay, nowMs, onOpen, onDelete }) {
+    const { t } = useTranslation();
+    const { formatRelativeDay, language } = useFormatters();
+
+    return (
+        <View style={styles.item}>
+            {isFirstOfDay && (
+                <SectionHeader title={formatRelativeDay(session.downloadedAt, nowMs).toLocaleUpperCase(language)} />
+            )}
+            <SessionCard
+                session={session}
+                onPress={() => onOpen(session.id)}
+                onLongPress={() => onDelete(session)}
+                accessibilityActions={[{ name: 'delete', label: t('archives.delete.action') }]}
+                onAccessibilityAction={() => onDelete(session)}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    item: { gap: SPACING.gap, paddingBottom: SPACING.gap },
+});
+
+// A download replaces one session twice a second; the other rows do not render again.
+export default memo(SessionListItem);
