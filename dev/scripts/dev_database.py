@@ -3,6 +3,7 @@
 import asyncio
 import json
 import sys
+from contextlib import suppress
 from pathlib import Path
 
 import alembic.command
@@ -72,7 +73,9 @@ def prepare_database() -> None:
 @cli.command("drop")
 def drop_database() -> None:
     """Drop the database and close its connections."""
-    execute_database_statement("DROP DATABASE IF EXISTS {} WITH (FORCE)", get_database_url())
+    # This also runs after `prepare` failed to connect, and must not replace that message.
+    with suppress(psycopg.OperationalError):
+        execute_database_statement("DROP DATABASE IF EXISTS {} WITH (FORCE)", get_database_url())
 
 
 if __name__ == "__main__":

@@ -94,18 +94,21 @@ async function main() {
         process.on(signalName, () => shutdown.abort());
     }
 
-    prepareDatabase(config.databaseUrl);
-    printSummaryWhenReady(config, shutdown.signal).catch((error) => {
-        if (!shutdown.signal.aborted) {
-            console.error(error.message);
+    try {
+        prepareDatabase(config.databaseUrl);
+        printSummaryWhenReady(config, shutdown.signal).catch((error) => {
+            if (!shutdown.signal.aborted) {
+                console.error(error.message);
+            }
+        });
+        // concurrently prints how each process ended. Only a signal is a normal reason for them to stop.
+        await Promise.allSettled([runProcesses(config)]);
+        process.exitCode = shutdown.signal.aborted ? 0 : 1;
+    } finally {
+        shutdown.abort();
+        if (isTemporary) {
+            dropTemporaryDatabase();
         }
-    });
-    // concurrently prints how each process ended. Only a signal is a normal reason for them to stop.
-    await Promise.allSettled([runProcesses(config)]);
-    process.exitCode = shutdown.signal.aborted ? 0 : 1;
-    shutdown.abort();
-    if (isTemporary) {
-        dropTemporaryDatabase();
     }
 }
 

@@ -2,12 +2,16 @@
 
 import asyncio
 import gc
+import logging
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from pydantic import ValidationError
 from starlette.types import Lifespan
+from uvicorn.config import STARTUP_FAILURE
 
 from katovolt_server.cleanup import delete_expired_rows, run_periodic_cleanup
 from katovolt_server.database import open_database
@@ -18,6 +22,8 @@ from katovolt_server.middleware import BodyLimitMiddleware, NoStoreMiddleware
 from katovolt_server.passwords import HashingQueue
 from katovolt_server.routes import auth, health, me
 from katovolt_server.settings import Settings
+
+logger = logging.getLogger(__name__)
 
 
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
@@ -36,9 +42,19 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     return api
 
 
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        for detail in error.errors():
+            logger.critical("invalid setting %s: %s", str(detail["loc"][0]).upper(), detail["msg"])
+        # After any other exit status, `uvicorn --workers` restarts the worker indefinitely.
+        sys.exit(STARTUP_FAILURE)
+
+
 def create_app() -> FastAPI:
-    """Return the configured application. Raise ValidationError for a missing or invalid setting."""
-    settings = Settings()
+    """Return the configured application. Exit if a setting is missing or invalid."""
+    settings = load_settings()
 
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[dict[str, ServerContext]]:

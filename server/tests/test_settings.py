@@ -1,26 +1,31 @@
 import pytest
 from pydantic import ValidationError
+from uvicorn.config import STARTUP_FAILURE
 
 from katovolt_server.app import create_app
 from katovolt_server.settings import DatabaseSettings
 
 
 @pytest.mark.parametrize("variable_name", ["SIGNING_SECRET", "DATABASE_URL"])
-def test_server_does_not_start_without_a_required_setting(monkeypatch, variable_name):
+def test_server_does_not_start_without_a_required_setting(monkeypatch, caplog, variable_name):
     monkeypatch.delenv(variable_name)
 
-    with pytest.raises(ValidationError, match=variable_name.lower()):
+    with pytest.raises(SystemExit) as error:
         create_app()
+
+    assert error.value.code == STARTUP_FAILURE
+    assert variable_name in caplog.text
 
 
 @pytest.mark.parametrize("signing_secret", ["abcdefghijklmnopqrstuvwxyz01234", "changeme" * 5])
-def test_server_rejects_a_weak_secret_without_printing_it(monkeypatch, signing_secret):
+def test_server_rejects_a_weak_secret_without_printing_it(monkeypatch, caplog, signing_secret):
     monkeypatch.setenv("SIGNING_SECRET", signing_secret)
 
-    with pytest.raises(ValidationError, match="at least 32 characters") as error:
+    with pytest.raises(SystemExit):
         create_app()
 
-    assert signing_secret not in str(error.value)
+    assert "at least 32 characters" in caplog.text
+    assert signing_secret not in caplog.text
 
 
 @pytest.mark.parametrize("scheme", ["postgres", "postgresql", "postgresql+psycopg"])
