@@ -15,8 +15,9 @@ from katovolt_server.errors import ApiError, ErrorCode
 QUEUE_TIMEOUT_SECONDS = 8
 HASHING_THREAD_NICENESS = 5
 
+# Extra passes, not extra memory, raise the cost: large blocks slow the requests that run beside a hash.
 CRYPT_CONTEXT = CryptContext(
-    schemes=["argon2"], argon2__type="ID", argon2__memory_cost=64 * 1024, argon2__rounds=2, argon2__parallelism=1
+    schemes=["argon2"], argon2__type="ID", argon2__memory_cost=19 * 1024, argon2__rounds=8, argon2__parallelism=1
 )
 
 

@@ -2,6 +2,7 @@
 
 import hmac
 import math
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from ipaddress import IPv6Address, IPv6Network
 
@@ -26,6 +27,26 @@ def get_window_start(settings: Settings) -> datetime:
     return datetime.now(UTC) - timedelta(seconds=settings.throttle_window_seconds)
 
 
+@dataclass(frozen=True)
+class LoginAttempt:
+    """A password check that the throttle has admitted."""
+
+    database: AsyncSession
+    client_key: str
+    username_digest: bytes
+    previous_failures: list[LoginFailure]
+
+    async def commit_failure(self) -> None:
+        self.database.add(
+            LoginFailure(client_key=self.client_key, username_digest=self.username_digest, failed_at=datetime.now(UTC))
+        )
+        await self.database.commit()
+
+    async def clear_failures(self) -> None:
+        for failure in self.previous_failures:
+            await self.database.delete(failure)
+
+
 class LoginThrottle:
     """The failures of one client. No limit spans clients, so no client can lock a user out elsewhere."""
 
@@ -34,7 +55,7 @@ class LoginThrottle:
         self._settings = settings
         self._client_key = get_client_key(host)
 
-    async def begin_attempt(self, username: str) -> None:
+    async def begin_attempt(self, username: str) -> LoginAttempt:
         """Raise too_many_attempts at a limit. The client's other attempts wait until this transaction ends."""
         await self._database.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(self._client_key, 0))))
 
@@ -59,18 +80,7 @@ class LoginThrottle:
         if delays:
             retry_after_seconds = math.ceil(max(delays).total_seconds())
             raise ApiError(ErrorCode.TOO_MANY_ATTEMPTS, headers={"Retry-After": str(retry_after_seconds)})
-
-    async def commit_failure(self, username: str) -> None:
-        failure = LoginFailure(
-            client_key=self._client_key, username_digest=self._digest_username(username), failed_at=datetime.now(UTC)
-        )
-        self._database.add(failure)
-        await self._database.commit()
-
-    async def clear_failures(self, username: str) -> None:
-        await self._database.execute(
-            delete(LoginFailure).filter_by(client_key=self._client_key, username_digest=self._digest_username(username))
-        )
+        return LoginAttempt(self._database, self._client_key, username_digest, username_failures)
 
     def _digest_username(self, username: str) -> bytes:
         # People sometimes type their password into the username field, so the text is never stored.

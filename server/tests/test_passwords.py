@@ -9,8 +9,8 @@ from katovolt_server.passwords import HashingQueue, hash_password
 from tests.helpers import PASSWORD, post_login
 
 
-def test_hash_is_argon2id_with_64_mib():
-    assert hash_password(PASSWORD).startswith("$argon2id$v=19$m=65536,t=2,p=1$")
+def test_hash_is_argon2id_with_19_mib_and_8_passes():
+    assert hash_password(PASSWORD).startswith("$argon2id$v=19$m=19456,t=8,p=1$")
 
 
 def test_unknown_user_costs_one_hash_with_the_parameters_of_a_stored_one(client, monkeypatch):

@@ -22,18 +22,18 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 async def log_in(body: LoginRequest, database: Database, throttle: Throttle, context: Context) -> LoginResponse:
     """Check the credentials and start a session."""
     async with context.hashing_queue.acquire_slot():
-        await throttle.begin_attempt(body.username)
+        attempt = await throttle.begin_attempt(body.username)
         account = await lock_account(database, body.username)
         password_hash = account.password_hash if account else None
         is_password_correct = await context.hashing_queue.verify_password(body.password, password_hash)
 
         if account is None or not is_password_correct:
-            await throttle.commit_failure(body.username)
+            await attempt.commit_failure()
             raise ApiError(ErrorCode.INVALID_CREDENTIALS)
         if account.is_disabled:
             raise ApiError(ErrorCode.ACCOUNT_DISABLED)
 
-        await throttle.clear_failures(body.username)
+        await attempt.clear_failures()
         session = create_session(database, account)
         await database.commit()
 

@@ -28,14 +28,14 @@ async def change_password(
     """Change the user's password and revoke the user's other sessions."""
     account = session.account
     async with context.hashing_queue.acquire_slot():
-        await throttle.begin_attempt(account.username)
+        attempt = await throttle.begin_attempt(account.username)
         # An administrator may have reset the password while this request waited for the slot.
         await database.refresh(account, with_for_update=True)
         if not await context.hashing_queue.verify_password(body.current_password, account.password_hash):
-            await throttle.commit_failure(account.username)
+            await attempt.commit_failure()
             raise ApiError(ErrorCode.WRONG_PASSWORD)
         account.password_hash = await context.hashing_queue.hash_password(body.new_password)
 
-    await throttle.clear_failures(account.username)
+    await attempt.clear_failures()
     await revoke_account_sessions(database, account, except_session_id=session.id)
     await database.commit()
