@@ -1,5 +1,5 @@
 import { extendSession, getEndIndex } from './archiveSession';
-import { copyRecords, decodeChunk, encodeChunk } from './recordChunk';
+import { calculateEncodedLength, copyRecords, decodeChunk, encodeChunk } from './recordChunk';
 import { allocateRecordColumns } from './recordColumns';
 import { createCollection } from '../../services/storage/collection';
 import { StorageError } from '../../services/storage/keyValueStorage';
@@ -23,6 +23,12 @@ function listChunks(session, startIndex, endIndex) {
         });
     }
     return chunks;
+}
+
+/** Returns the total length of a session's stored chunks. */
+export function calculateChunkByteCount(session) {
+    const chunks = listChunks(session, session.firstIndex, getEndIndex(session));
+    return chunks.reduce((sum, { startIndex, endIndex }) => sum + calculateEncodedLength(endIndex - startIndex), 0);
 }
 
 /**

@@ -1,6 +1,5 @@
-import { createArchiveRepository } from './archiveRepository';
+import { calculateChunkByteCount, createArchiveRepository } from './archiveRepository';
 import { getEndIndex } from './archiveSession';
-import { calculateEncodedLength } from './recordChunk';
 import { createRecordColumns } from './recordColumns';
 import { createStoreHook } from '../../hooks/useStores';
 import { AppError } from '../../utils/errors';
@@ -10,7 +9,7 @@ export const useArchivesStore = createStoreHook('archives');
 
 /** Returns the storage that a session and its records occupy. */
 export function calculateStoredByteCount(session) {
-    return calculateEncodedLength(session.recordCount) + JSON.stringify(session).length;
+    return calculateChunkByteCount(session) + JSON.stringify(session).length;
 }
 
 function sortNewestFirst(sessions) {

@@ -1,6 +1,9 @@
 import { fromByteArray, toByteArray } from 'base64-js';
+import crc32 from 'crc/calculators/crc32';
 
-// A chunk is the base64 text of its columns in this order, in the phone's byte order, which is little-endian.
+import { createView } from '../../services/protocol/bytes';
+
+// A chunk is the base64 text of a CRC32 and these columns, in the phone's byte order, which is little-endian.
 const CHUNK_COLUMNS = [
     ['unixSeconds', Uint32Array],
     ['onMv', Int16Array],
@@ -10,11 +13,15 @@ const CHUNK_COLUMNS = [
     ['acV', Int16Array],
 ];
 const RECORD_BYTE_COUNT = 14;
+const CRC_BYTE_COUNT = 4;
+
+const calculateByteCount = (recordCount) => CRC_BYTE_COUNT + recordCount * RECORD_BYTE_COUNT;
+const calculateCrc = (bytes) => crc32(bytes.subarray(CRC_BYTE_COUNT)) >>> 0;
 
 /** Returns columns that are views of `bytes`. */
 function createColumnViews(bytes) {
-    const columns = { length: bytes.length / RECORD_BYTE_COUNT };
-    let byteOffset = 0;
+    const columns = { length: (bytes.length - CRC_BYTE_COUNT) / RECORD_BYTE_COUNT };
+    let byteOffset = CRC_BYTE_COUNT;
     for (const [field, ColumnArray] of CHUNK_COLUMNS) {
         columns[field] = new ColumnArray(bytes.buffer, byteOffset, columns.length);
         byteOffset += columns[field].byteLength;
@@ -37,21 +44,25 @@ export function copyRecords(source, target) {
 
 /** Encodes the records `[startIndex, endIndex)`, which the `RecordColumns` in `sources` hold between them. */
 export function encodeChunk(sources, startIndex, endIndex) {
-    const bytes = new Uint8Array((endIndex - startIndex) * RECORD_BYTE_COUNT);
+    const bytes = new Uint8Array(calculateByteCount(endIndex - startIndex));
     const chunk = { ...createColumnViews(bytes), firstIndex: startIndex };
     sources.forEach((source) => copyRecords(source, chunk));
+    createView(bytes).setUint32(0, calculateCrc(bytes), true);
     return fromByteArray(bytes);
 }
 
-/** Returns the records of a chunk that starts at `firstIndex`. Throws unless it holds at least `minRecordCount`. */
+/** Returns the records of a chunk that starts at `firstIndex`. Throws unless `minRecordCount` are intact. */
 export function decodeChunk(text, firstIndex, minRecordCount) {
     const bytes = toByteArray(text);
-    if (bytes.length % RECORD_BYTE_COUNT !== 0 || bytes.length < minRecordCount * RECORD_BYTE_COUNT) {
-        throw new RangeError(`chunk length ${bytes.length} is invalid for ${minRecordCount} records`);
+    if (bytes.length < calculateByteCount(minRecordCount)) {
+        throw new RangeError(`chunk length ${bytes.length} is too short for ${minRecordCount} records`);
+    }
+    if (createView(bytes).getUint32(0, true) !== calculateCrc(bytes)) {
+        throw new Error(`CRC32 mismatch in the chunk at record index ${firstIndex}`);
     }
     return { ...createColumnViews(bytes), firstIndex };
 }
 
 export function calculateEncodedLength(recordCount) {
-    return Math.ceil((recordCount * RECORD_BYTE_COUNT) / 3) * 4;
+    return Math.ceil(calculateByteCount(recordCount) / 3) * 4;
 }
