@@ -1,3 +1,31 @@
+import { useRouter } from 'expo-router';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { useTranslation } from 'react-i18next';
+
+import Notice from '../../../components/Notice';
+import { useConnectionStore } from '../../connection/connectionStore';
+import { useFormatters } from '../../preferences/useFormatters';
+import { classifyDrift, describeDrift } from '../clockDrift';
+import { useClockStore } from '../clockStore';
+
+/** Warns about the connected device's excessive drift, and opens the Clock screen. */
 export default function ClockDriftNotice() {
-    return null;
+    const { t } = useTranslation();
+    const router = useRouter();
+    const { formatDuration } = useFormatters();
+    const isConnected = useConnectionStore((state) => state.client !== null);
+    const measurement = useClockStore((state) => state.measurement);
+
+    if (!isConnected || !measurement || classifyDrift(measurement.driftS) !== 'excessive') {
+        return null;
+    }
+    return (
+        <Notice
+            icon={ClockAlert}
+            tone="warning"
+            title={t('clock.driftWarning')}
+            message={describeDrift(measurement.driftS, { t, formatDuration })}
+            onPress={() => router.navigate('/device?section=clock')}
+        />
+    );
 }

@@ -10,6 +10,7 @@ import { useToastStore } from '../../../hooks/useStores';
 import { playHaptic } from '../../../services/platform/haptics';
 import { useConnectionStore } from '../../connection/connectionStore';
 import { useConnectionFeedback } from '../../connection/useConnectionFeedback';
+import { useFirmwareStore } from '../../firmware/firmwareStore';
 
 /** The tabs in order, by route name. */
 export const TABS = {
@@ -24,6 +25,7 @@ export default function MainTabs({ state: navigationState, navigation }) {
     const { t } = useTranslation();
     const showToast = useToastStore((state) => state.showToast);
     const isConnected = useConnectionStore((state) => state.client !== null);
+    const hasFirmwareJob = useFirmwareStore((state) => state.job !== null);
     useConnectionFeedback();
 
     function openTab(route) {
@@ -40,7 +42,7 @@ export default function MainTabs({ state: navigationState, navigation }) {
 
     const tabs = navigationState.routes.map((route, index) => {
         const isSelected = index === navigationState.index;
-        const isDisabled = route.name === 'device' && !isSelected && !isConnected;
+        const isDisabled = route.name === 'device' && !isSelected && !isConnected && !hasFirmwareJob;
         return {
             key: route.key,
             icon: TABS[route.name].icon,
