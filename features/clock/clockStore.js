@@ -45,21 +45,20 @@ export function createClockStore({ auth, connection, changeLog, lifecycle }) {
         const [change] = await beginChanges(client.info.serial, [
             { field: 'clock', oldValue: String(driftS), newValue: '0' },
         ]);
-        let readBack;
-        try {
-            // The command carries whole seconds, so it is exact only at the start of one.
-            await waitMs(1000 - (Date.now() % 1000), signal);
-            await client.setClock(getPhoneTime, { signal });
-            readBack = await measureDrift(client, signal);
-        } catch (error) {
-            await finishChange(change.id, { result: 'failed', errorCode: getErrorCode(error) });
-            throw error;
+        // The command carries whole seconds, so it is exact only at the start of one.
+        await waitMs(1000 - (Date.now() % 1000), signal);
+        // The read-back decides, whatever the acknowledgement says. Without one, the change stays unverified.
+        const [{ reason: commandError }] = await Promise.allSettled([client.setClock(getPhoneTime, { signal })]);
+        const readBack = await measureDrift(client, signal);
+        const storedValue = String(readBack.driftS);
+        if (matchesPhoneTime(readBack)) {
+            await finishChange(change.id, { result: 'ok', storedValue });
+            return;
         }
-        const isVerified = matchesPhoneTime(readBack);
-        await finishChange(change.id, { result: isVerified ? 'ok' : 'mismatch', storedValue: String(readBack.driftS) });
-        if (!isVerified) {
-            throw new AppError('clock_mismatch', 'clock read-back differs from the written time or zone offset');
-        }
+        const error = commandError ?? new AppError('clock_mismatch', 'read-back differs from the written time or zone');
+        const result = commandError ? 'failed' : 'mismatch';
+        await finishChange(change.id, { result, storedValue, errorCode: getErrorCode(error) });
+        throw error;
     }
 
     const store = createSelectorStore((set, get) => ({

@@ -73,7 +73,11 @@ export function getJobErrorInfo(error, stage) {
 /** Returns an ended job's result as a toast: `type`, `title` and `message`. */
 export function describeJobResult({ error, toVersion }, t) {
     if (!error) {
-        return { type: 'success', title: t('firmware.done.title'), message: t('firmware.done.message', { version: toVersion }) };
+        return {
+            type: 'success',
+            title: t('firmware.done.title'),
+            message: t('firmware.done.message', { version: toVersion }),
+        };
     }
     return { type: error.code === 'firmware_cancelled' ? 'info' : 'error', ...translateError(error, t) };
 }

@@ -71,6 +71,9 @@ export function createFirmwareStore({ auth, connection, changeLog, files, create
                 set({ job: null, file: null });
             }
         },
+
+        /** Clearing deletes the change log entry that an ended job refers to. */
+        clearLocalData: () => get().dismissJob(),
     }));
 
     function getDeviceInfo() {

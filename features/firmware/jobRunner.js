@@ -1,4 +1,4 @@
-import { getJobErrorInfo, MIN_BATTERY_PCT } from './firmwareJob';
+import { getJobErrorInfo, isJobUnconfirmed, MIN_BATTERY_PCT } from './firmwareJob';
 import { getFirmwareRelation } from './firmwareVersion';
 import { transferImage } from './transferImage';
 import { assertNotAborted } from '../../utils/abort';
@@ -14,7 +14,8 @@ export function createJobRunner({ job: initialJob, file, connection, changeLog, 
     }
 
     async function failJob(error) {
-        if (job.changeId) {
+        // An unconfirmed job's log entry stays unverified.
+        if (job.changeId && !isJobUnconfirmed({ error })) {
             await finishChange(job.changeId, { result: 'failed', errorCode: error.code });
         }
         updateJob({ state: 'failed', failedStage: job.state, error });

@@ -23,7 +23,10 @@ export async function transferImage(client, { headerBytes, image }, { signal, on
         if (remainingCount === 0 || Math.abs(nowMs - reportedAtMs) >= PROGRESS_INTERVAL_MS) {
             reportedAtMs = nowMs;
             const elapsedMs = nowMs - startedAtMs;
-            onProgress({ bytesSent, remainingS: estimateRemainingS({ completedCount: bytesSent, remainingCount, elapsedMs }) });
+            onProgress({
+                bytesSent,
+                remainingS: estimateRemainingS({ completedCount: bytesSent, remainingCount, elapsedMs }),
+            });
         }
     }
 

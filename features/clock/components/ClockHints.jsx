@@ -14,10 +14,20 @@ export default function ClockHints({ measurement: { driftS, utcOffsetMinutes } }
     return (
         <>
             {countDriftYears(driftS) > 0 && (
-                <Notice icon={Info} tone="accent" title={t('clock.resetHint.title')} message={t('clock.resetHint.message')} />
+                <Notice
+                    icon={Info}
+                    tone="accent"
+                    title={t('clock.resetHint.title')}
+                    message={t('clock.resetHint.message')}
+                />
             )}
             {utcOffsetMinutes !== phoneUtcOffsetMinutes && (
-                <Notice icon={Globe} tone="accent" title={t('clock.zoneHint.title')} message={t('clock.zoneHint.message')} />
+                <Notice
+                    icon={Globe}
+                    tone="accent"
+                    title={t('clock.zoneHint.title')}
+                    message={t('clock.zoneHint.message')}
+                />
             )}
         </>
     );

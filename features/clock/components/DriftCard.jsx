@@ -40,7 +40,13 @@ export default function DriftCard({ driftS }) {
                 {t('clock.difference')}
             </ThemedText>
             <View style={styles.valueRow}>
-                <ThemedText testID="clock-drift" variant="reading" tone={tone} maxFontSizeMultiplier={1} style={valueStyle}>
+                <ThemedText
+                    testID="clock-drift"
+                    variant="reading"
+                    tone={tone}
+                    maxFontSizeMultiplier={1}
+                    style={valueStyle}
+                >
                     {valueText}
                 </ThemedText>
                 <ThemedText variant="lead" tone="textSecondary">

@@ -31,7 +31,13 @@ export default function SetClockAction() {
     return (
         <>
             {writeError && <ErrorNotice error={writeError} />}
-            <Button icon={Clock} label={isWriting ? t('clock.setting') : t('clock.set')} isBusy={isWriting} disabled={isBlocked} onPress={setClock} />
+            <Button
+                icon={Clock}
+                label={isWriting ? t('clock.setting') : t('clock.set')}
+                isBusy={isWriting}
+                disabled={isBlocked}
+                onPress={setClock}
+            />
             <ThemedText variant="caption" tone="textSecondary" align="center">
                 {isBlocked ? t(`connection.operations.${activeOperation}`) : t('clock.archiveNote')}
             </ThemedText>

@@ -27,7 +27,8 @@ export default function FileReview({ file, deviceInfo }) {
     const { isLoadingFile, pickFile } = useFirmwareStore();
     const relation = getFirmwareRelation(file, deviceInfo);
     const relationText = t(`firmware.relations.${relation}`);
-    const badgeAppearance = relation === 'newer' ? { icon: Check, tone: 'success' } : { icon: TriangleAlert, tone: 'warning' };
+    const badgeAppearance =
+        relation === 'newer' ? { icon: Check, tone: 'success' } : { icon: TriangleAlert, tone: 'warning' };
     useAnnouncement(`${t('firmware.stages.validating.complete')}. ${relationText}: ${file.version}`);
 
     return (
@@ -47,7 +48,12 @@ export default function FileReview({ file, deviceInfo }) {
                     title={t('firmware.batteryRequirement.title', { minBatteryPct: MIN_BATTERY_PCT })}
                     subtitle={t('firmware.batteryRequirement.message')}
                 />
-                <ListRow accessible icon={RotateCw} title={t('firmware.rebootNote.title')} subtitle={t('firmware.rebootNote.message')} />
+                <ListRow
+                    accessible
+                    icon={RotateCw}
+                    title={t('firmware.rebootNote.title')}
+                    subtitle={t('firmware.rebootNote.message')}
+                />
             </ListGroup>
             <StartUpdateButton label={t('firmware.start')} />
             {activeOperation && (

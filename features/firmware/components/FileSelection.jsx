@@ -25,7 +25,11 @@ export default function FileSelection({ model }) {
         );
     }
     return (
-        <EmptyState icon={FileUp} title={t('firmware.selection.title')} message={t('firmware.selection.message', { model })}>
+        <EmptyState
+            icon={FileUp}
+            title={t('firmware.selection.title')}
+            message={t('firmware.selection.message', { model })}
+        >
             <Button
                 label={isLoadingFile ? t('firmware.checkingFile') : t('firmware.chooseFile')}
                 isBusy={isLoadingFile}

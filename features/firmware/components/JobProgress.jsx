@@ -46,5 +46,11 @@ export default function JobProgress({ job }) {
 }
 
 const styles = StyleSheet.create({
-    figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: 8 },
+    figures: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        justifyContent: 'space-between',
+        columnGap: 8,
+    },
 });

@@ -15,12 +15,23 @@ export default function VersionCard({ fromVersion, toVersion, fileName, children
 
     return (
         <Card style={styles.card}>
-            <View accessible role="group" aria-label={t('firmware.versionSummary', { fromVersion, toVersion, fileName })}>
+            <View
+                accessible
+                role="group"
+                aria-label={t('firmware.versionSummary', { fromVersion, toVersion, fileName })}
+            >
                 <View style={styles.row}>
                     <ThemedText variant="caption" tone="textSecondary">
                         {t('firmware.installed')}
                     </ThemedText>
-                    <ThemedText variant="caption" tone="textSecondary" align="right" numberOfLines={1} ellipsizeMode="middle" style={styles.flexibleText}>
+                    <ThemedText
+                        variant="caption"
+                        tone="textSecondary"
+                        align="right"
+                        numberOfLines={1}
+                        ellipsizeMode="middle"
+                        style={styles.flexibleText}
+                    >
                         {fileName}
                     </ThemedText>
                 </View>
