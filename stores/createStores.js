@@ -1,5 +1,6 @@
 import { createLifecycleStore } from './lifecycleStore';
 import { createToastStore } from './toastStore';
+import { createCsvExportStore } from '../features/archives/session/csvExportStore';
 import { createAuthStore } from '../features/auth/authStore';
 import { createDeviceConfigStore } from '../features/configuration/deviceConfigStore';
 import { createBluetoothStore } from '../features/connection/bluetoothStore';
@@ -35,6 +36,7 @@ const STORE_FACTORIES = {
     ...CONFIGURATION_STORE_FACTORIES,
     ...LIVE_STORE_FACTORIES,
     ...ARCHIVE_STORE_FACTORIES,
+    csvExport: createCsvExportStore,
     ...DEVICE_STORE_FACTORIES,
     ...VISIT_STORE_FACTORIES,
     ...SETTINGS_STORE_FACTORIES,

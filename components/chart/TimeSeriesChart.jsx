@@ -27,10 +27,12 @@ const DRAG_ACTIVATION_RANGE = [-6, 6];
  * @param {{ timeMs: number }} [props.cursorPoint]
  * @param {(timeMs: number) => void} props.onCursorMove
  * @param {(change: { scale: number, focalFraction: number }) => void} [props.onPinch]
+ * @param {(widthFraction: number) => void} [props.onTwoFingerDrag] The change is positive toward the right.
  */
 export default function TimeSeriesChart(props) {
     const { points, series, band, isInverted, minValueSpan, height, startMs, endMs } = props;
-    const { formatValue, formatTime, timeLabelCount = 3, summary, cursorPoint, onCursorMove, onPinch } = props;
+    const { formatValue, formatTime, timeLabelCount = 3, summary, cursorPoint } = props;
+    const { onCursorMove, onPinch, onTwoFingerDrag } = props;
     const [plotWidth, setPlotWidth] = useState(1);
     const valueScale = useMemo(
         () => createValueScale({ points, series, band, minValueSpan, isInverted, height }),
@@ -42,10 +44,20 @@ export default function TimeSeriesChart(props) {
     const getTimeMs = (fraction) => startMs + fraction * (endMs - startMs);
     const moveCursor = ({ x }) => onCursorMove(getTimeMs(getFraction(x)));
     const gesture = Gesture.Race(
-        Gesture.Pinch()
-            .runOnJS(true)
-            .enabled(Boolean(onPinch))
-            .onChange(({ scaleChange, focalX }) => onPinch({ scale: scaleChange, focalFraction: getFraction(focalX) })),
+        Gesture.Simultaneous(
+            Gesture.Pinch()
+                .runOnJS(true)
+                .enabled(Boolean(onPinch))
+                .onChange(({ scaleChange, focalX }) =>
+                    onPinch({ scale: scaleChange, focalFraction: getFraction(focalX) }),
+                ),
+            Gesture.Pan()
+                .runOnJS(true)
+                .enabled(Boolean(onTwoFingerDrag))
+                .minPointers(2)
+                .averageTouches(true)
+                .onChange(({ changeX }) => onTwoFingerDrag(changeX / plotWidth)),
+        ),
         Gesture.Pan().runOnJS(true).maxPointers(1).activeOffsetX(DRAG_ACTIVATION_RANGE).onUpdate(moveCursor),
         Gesture.Tap().runOnJS(true).onStart(moveCursor),
     );

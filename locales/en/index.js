@@ -1,4 +1,5 @@
 export { default as archives } from './archives.json';
+export { default as archiveSession } from './archiveSession.json';
 export { default as auth } from './auth.json';
 export { default as clock } from './clock.json';
 export { default as common } from './common.json';

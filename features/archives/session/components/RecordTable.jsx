@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import RecordRow from './RecordRow';
+import TableHeader from './TableHeader';
+import { SIZE } from '../../../../constants/layout';
+import { MAX_FONT_SCALE } from '../../../../constants/typography';
+import { useNowMs } from '../../../../hooks/useNowMs';
+import { useTabBarInsets } from '../../../../hooks/useTabBarInsets';
+import { createStylesHook } from '../../../../hooks/useTheme';
+import { useFormatters } from '../../../preferences/useFormatters';
+import { formatQuantity } from '../quantities';
+import { sortRows } from '../sortRows';
+import { calculateStatistics } from '../statistics';
+import { getTableLayout } from '../tableLayout';
+
+// FlashList computes a layout for every item of `data`, visible or not, so it receives the rows in batches.
+const BATCH_ROW_COUNT = 2000;
+
+// Within this span of today, a day and a month identify a date.
+const MAX_SPAN_WITHOUT_YEAR_MS = 360 * 86_400_000;
+
+/** Sizes the columns for the whole session, so that they do not move when the filter changes. */
+function useTableLayout({ fromTs, toTs }, allColumns) {
+    const formatters = useFormatters();
+    const { width, fontScale } = useWindowDimensions();
+    const nowMs = useNowMs();
+    const hasYear = Math.max(toTs, nowMs) - Math.min(fromTs, nowMs) > MAX_SPAN_WITHOUT_YEAR_MS;
+
+    return useMemo(() => {
+        const extremeEntries = Object.entries(calculateStatistics(allColumns)).map(([key, { min, max }]) => [
+            key,
+            [min, max].map((value) => formatQuantity(key, value, formatters)),
+        ]);
+        return getTableLayout({
+            extremeTexts: Object.fromEntries(extremeEntries),
+            hasYear,
+            availableWidth: Math.min(width, SIZE.maxColumnWidth),
+            fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+        });
+    }, [allColumns, formatters, hasYear, width, fontScale]);
+}
+
+function RecordList({ columns, sort, layout }) {
+    const { contentBottom } = useTabBarInsets();
+    const [rowLimit, setRowLimit] = useState(BATCH_ROW_COUNT);
+    const sortedRows = useMemo(() => sortRows(columns, sort), [columns, sort]);
+    const rows = useMemo(() => Array.from(sortedRows.subarray(0, rowLimit)), [sortedRows, rowLimit]);
+
+    return (
+        <FlashList
+            data={rows}
+            renderItem={({ item }) => <RecordRow columns={columns} row={item} layout={layout} />}
+            onEndReached={() => setRowLimit(rows.length + BATCH_ROW_COUNT)}
+            onEndReachedThreshold={20}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ paddingBottom: contentBottom }}
+        />
+    );
+}
+
+/** `columns` are the filtered records of `allColumns`. */
+export default function RecordTable({ session, allColumns, columns, sort, onSortChange }) {
+    const styles = useStyles();
+    const layout = useTableLayout(session, allColumns);
+
+    return (
+        <ScrollView horizontal bounces={false} persistentScrollbar style={styles.table}>
+            <View style={{ width: layout.width }}>
+                <TableHeader layout={layout} sort={sort} onSortChange={onSortChange} />
+                <RecordList key={`${sort.key} ${sort.direction}`} columns={columns} sort={sort} layout={layout} />
+            </View>
+        </ScrollView>
+    );
+}
+
+const useStyles = createStylesHook((colors) => ({
+    table: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+}));

@@ -1,0 +1,82 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import DeleteSessionButton from './DeleteSessionButton';
+import EventList from './EventList';
+import ProtectionShares from './ProtectionShares';
+import StatisticsTable from './StatisticsTable';
+import ListRow from '../../../../components/ListRow';
+import ScrollContent from '../../../../components/ScrollContent';
+import SectionHeader from '../../../../components/SectionHeader';
+import { useFormatters } from '../../../preferences/useFormatters';
+import { useCriteria } from '../../../protection/criteriaStore';
+import { STATUS_APPEARANCE } from '../../../protection/statusAppearance';
+import { summarizeRecords } from '../summary';
+
+const DISCONTINUITY_ICONS = { gap: CalendarOff, clockJump: ClockAlert };
+
+export default function SummaryView({ session, columns, onExcursionPress }) {
+    const { t } = useTranslation();
+    const { formatDateTime, formatDuration, formatPotentialWithUnit } = useFormatters();
+    const criteria = useCriteria();
+    const summary = useMemo(() => summarizeRecords(columns, criteria), [columns, criteria]);
+
+    function renderExcursion(excursion) {
+        const { status, row, startMs, durationS, worstMv } = excursion;
+        const details = t('archiveSession.summary.excursionDetails', {
+            duration: formatDuration(durationS),
+            worst: formatPotentialWithUnit(worstMv),
+        });
+        return (
+            <ListRow
+                key={row}
+                icon={STATUS_APPEARANCE[status].icon}
+                iconTone={STATUS_APPEARANCE[status].tone}
+                title={t(`protection.status.${status}`)}
+                subtitle={`${formatDateTime(startMs)}\n${details}`}
+                accessibilityHint={t('archiveSession.summary.excursionHint')}
+                onPress={() => onExcursionPress(excursion)}
+            />
+        );
+    }
+
+    function renderDiscontinuity({ type, row, fromMs, toMs }) {
+        return (
+            <ListRow
+                key={row}
+                accessible
+                icon={DISCONTINUITY_ICONS[type]}
+                title={t(`archiveSession.summary.${type}`, {
+                    duration: formatDuration(Math.abs(toMs - fromMs) / 1000),
+                })}
+                subtitle={t('archiveSession.summary.discontinuityDetails', {
+                    from: formatDateTime(fromMs),
+                    to: formatDateTime(toMs),
+                })}
+            />
+        );
+    }
+
+    return (
+        <ScrollContent>
+            <ProtectionShares summary={summary} criteria={criteria} />
+            <EventList
+                title={t('archiveSession.summary.excursions')}
+                emptyText={t('archiveSession.summary.noExcursions')}
+                events={summary.excursions}
+                renderEvent={renderExcursion}
+            />
+            <SectionHeader title={t('archiveSession.summary.values')} />
+            <StatisticsTable statistics={summary.statistics} />
+            <EventList
+                title={t('archiveSession.summary.discontinuities')}
+                emptyText={t('archiveSession.summary.noDiscontinuities')}
+                events={[...summary.gaps, ...summary.clockJumps].sort((first, second) => first.row - second.row)}
+                renderEvent={renderDiscontinuity}
+            />
+            <DeleteSessionButton session={session} />
+        </ScrollContent>
+    );
+}
