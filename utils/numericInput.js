@@ -1,7 +1,7 @@
 /**
  * @typedef {'potential' | 'volts' | 'seconds' | 'minutes'} Quantity The value of a potential is always in millivolts.
  * @typedef {{ quantity: Quantity, min: number, max: number }} NumericRule
- * @typedef {{ text: string, potentialUnit: 'mV' | 'V', language: string }} InputEntry Typed text, with the
+ * @typedef {{ text: string, potentialUnit: 'mV' | 'V', language?: string }} InputEntry Typed text, with the
  *     preferences under which it was typed.
  * @typedef {{ code: string }} InputError Its other properties are values for the translated text.
  */
@@ -22,8 +22,7 @@ export function getInputFormat(quantity, potentialUnit) {
     return INPUT_FORMATS[quantity === 'potential' ? potentialUnit : quantity];
 }
 
-/** @returns {{ value: number } | { error: InputError }} */
-export function validateRange(value, { min, max }) {
+function validateRange(value, { min, max }) {
     return value >= min && value <= max ? { value } : { error: { code: 'outOfRange' } };
 }
 
@@ -56,20 +55,40 @@ export function parseNumericInput({ text, potentialUnit }, rule) {
     return validateRange(isNegative && magnitude !== 0 ? -magnitude : magnitude, rule);
 }
 
-/**
- * Returns the errors, by field, of a pair of potential limits whose minimum is not below its maximum. They are on the
- * edited fields, or on the minimum when neither was edited. A limit without a value is not compared.
- */
-export function validateLimitOrder(values, [minField, maxField], editedFields) {
-    if (!(values[minField] >= values[maxField])) {
-        return {};
-    }
+/** The errors are on the edited limits, or on the minimum when neither was edited. */
+function validateLimitOrder(values, [minField, maxField], editedFields) {
     const errors = {};
-    if (editedFields.includes(maxField)) {
-        errors[maxField] = { code: 'notAboveMinimum', limit: values[minField] };
-    }
-    if (editedFields.includes(minField) || !editedFields.includes(maxField)) {
-        errors[minField] = { code: 'notBelowMaximum', limit: values[maxField] };
+    if (minField in values && maxField in values && values[minField] >= values[maxField]) {
+        if (editedFields.includes(maxField)) {
+            errors[maxField] = { code: 'notAboveMinimum', limit: values[minField] };
+        }
+        if (editedFields.includes(minField) || !editedFields.includes(maxField)) {
+            errors[minField] = { code: 'notBelowMaximum', limit: values[maxField] };
+        }
     }
     return errors;
+}
+
+/**
+ * Merges `entries` into `savedValues` and validates the result. A field is edited unless its entry gives the saved
+ * value. `limitPairs` lists the `[minField, maxField]` of each range whose minimum must be below its maximum.
+ *
+ * @returns {{ values: Record<string, number>, errors: Record<string, InputError>, editedFields: string[] }}
+ */
+export function evaluateNumericForm({ rules, limitPairs, savedValues, entries }) {
+    const values = {};
+    const errors = {};
+    for (const [field, rule] of Object.entries(rules)) {
+        const { value, error } = entries[field]
+            ? parseNumericInput(entries[field], rule)
+            : validateRange(savedValues[field], rule);
+        if (error) {
+            errors[field] = error;
+        } else {
+            values[field] = value;
+        }
+    }
+    const editedFields = Object.keys(rules).filter((field) => entries[field] && values[field] !== savedValues[field]);
+    Object.assign(errors, ...limitPairs.map((limitPair) => validateLimitOrder(values, limitPair, editedFields)));
+    return { values, errors, editedFields };
 }

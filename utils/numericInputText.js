@@ -20,6 +20,11 @@ export function formatRange({ quantity, min, max }, { t, formatters }) {
     return { min: formatNumber(min, quantity, formatters), max: formatQuantity(max, quantity, { t, formatters }) };
 }
 
+/** Drops the sign that `getInputText` supplies, so that a digit typed in front of it joins the number. */
+export function createInputEntry(text, rule, { potentialUnit, language }) {
+    return { text: rule.quantity === 'potential' ? text.replace('−', '') : text, potentialUnit, language };
+}
+
 /** Returns the text of a field that holds `entry`, or `savedValue` while it has no entry. */
 export function getInputText({ entry, savedValue, rule }, formatters) {
     if (!entry) {

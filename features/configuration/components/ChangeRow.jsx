@@ -22,8 +22,8 @@ const STATUS_BADGES = {
     cancelled: { icon: Ban, tone: 'textSecondary' },
 };
 
-/** A logged change as a row of a `ListGroup`. `caption` replaces the line that says who made it and when. */
-export default function ChangeRow({ change, caption }) {
+/** A logged change as a row of a `ListGroup`. `showAuthor` adds who made it and when. */
+export default function ChangeRow({ change, showAuthor = true }) {
     const { t } = useTranslation();
     const formatters = useFormatters();
     const { label, oldText, newText, status, resultText, detailText } = describeChange(change, { t, formatters });
@@ -43,9 +43,9 @@ export default function ChangeRow({ change, caption }) {
                     {detailText}
                 </ThemedText>
             )}
-            {caption !== null && (
+            {showAuthor && (
                 <ThemedText variant="caption" tone="textSecondary">
-                    {caption ?? `${change.userName} · ${formatters.formatDateTime(change.at)}`}
+                    {`${change.userName} · ${formatters.formatDateTime(change.at)}`}
                 </ThemedText>
             )}
         </View>

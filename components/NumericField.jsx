@@ -1,0 +1,73 @@
+import { useRef, useState } from 'react';
+import { Pressable, TextInput } from 'react-native';
+
+import ThemedText from './ThemedText';
+import { RADIUS, SIZE } from '../constants/layout';
+import { FONT_FAMILY, MAX_FONT_SCALE } from '../constants/typography';
+import { createStylesHook, useTheme } from '../hooks/useTheme';
+
+/** A right-aligned number input with its unit. */
+export default function NumericField({ unit, width, isChanged, isInvalid, ...inputProps }) {
+    const styles = useStyles();
+    const { colors, colorScheme } = useTheme();
+    const inputRef = useRef(null);
+    const [isFocused, setIsFocused] = useState(false);
+
+    return (
+        <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => inputRef.current.focus()}
+            style={[
+                styles.frame,
+                { width },
+                (isFocused || isChanged) && styles.activeFrame,
+                isInvalid && styles.invalidFrame,
+            ]}
+        >
+            <TextInput
+                ref={inputRef}
+                selectTextOnFocus
+                // An iOS number pad has no return key; this adds a Done button above it.
+                returnKeyType="done"
+                autoComplete="off"
+                cursorColor={colors.accent}
+                keyboardAppearance={colorScheme}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                onFocus={() => setIsFocused(true)}
+                onBlur={() => setIsFocused(false)}
+                style={styles.input}
+                {...inputProps}
+            />
+            <ThemedText aria-hidden variant="caption" tone="textSecondary">
+                {unit}
+            </ThemedText>
+        </Pressable>
+    );
+}
+
+const useStyles = createStylesHook((colors) => ({
+    frame: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 6,
+        paddingRight: 12,
+        borderRadius: RADIUS.field,
+        borderWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.surfaceRaised,
+    },
+    activeFrame: { borderColor: colors.accent },
+    invalidFrame: { borderColor: colors.danger },
+    input: {
+        flex: 1,
+        minWidth: SIZE.touchTarget,
+        minHeight: SIZE.touchTarget,
+        padding: 0,
+        textAlign: 'right',
+        fontFamily: FONT_FAMILY.semibold,
+        fontSize: 16,
+        fontVariant: ['tabular-nums'],
+        color: colors.textPrimary,
+    },
+}));

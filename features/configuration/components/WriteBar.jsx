@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import Button from '../../../components/Button';
+import ConfirmationSheet from '../../../components/ConfirmationSheet';
+import ThemedText from '../../../components/ThemedText';
+import { SIZE, SPACING } from '../../../constants/layout';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useTabBarInsets } from '../../../hooks/useTabBarInsets';
+import { createStylesHook } from '../../../hooks/useTheme';
+import { useConnectionStore } from '../../connection/connectionStore';
+import { useConfigDraftStore } from '../configDraftStore';
+import { useConfigWriteStore } from '../configWriteStore';
+
+export const WRITE_BAR_HEIGHT = SIZE.button + 2 * SPACING.gap;
+
+/** Discard and Write, above the tab bar or the keyboard. `draft` is the result of `evaluateDraft`. */
+export default function WriteBar({ draft }) {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const { contentBottom } = useTabBarInsets();
+    const size = useIsCompactLayout() ? 'medium' : 'large';
+    const { client, activeOperation } = useConnectionStore();
+    const { stage, reviewDraft } = useConfigWriteStore();
+    const discardDraft = useConfigDraftStore((state) => state.discardDraft);
+    const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+    const editCount = draft.editedFields.length;
+
+    function requestDiscard() {
+        Keyboard.dismiss();
+        setIsConfirmingDiscard(true);
+    }
+
+    function confirmDiscard() {
+        discardDraft();
+        setIsConfirmingDiscard(false);
+    }
+
+    function requestWrite() {
+        Keyboard.dismiss();
+        reviewDraft();
+    }
+
+    return (
+        <>
+            <KeyboardStickyView
+                offset={{ opened: contentBottom - SPACING.gap }}
+                style={[styles.bar, { paddingBottom: contentBottom }]}
+            >
+                {activeOperation && stage === 'idle' && (
+                    <ThemedText variant="caption" tone="textSecondary" align="center">
+                        {t(`connection.operations.${activeOperation}`)}
+                    </ThemedText>
+                )}
+                <View style={styles.buttons}>
+                    {editCount > 0 && (
+                        <Button
+                            label={t('configuration.discard.action')}
+                            variant="secondary"
+                            size={size}
+                            disabled={stage === 'reading'}
+                            onPress={requestDiscard}
+                        />
+                    )}
+                    <Button
+                        label={
+                            editCount > 0
+                                ? t('configuration.write.action', { count: editCount })
+                                : t('configuration.write.idleAction')
+                        }
+                        size={size}
+                        disabled={editCount === 0 || !draft.isValid || !client || activeOperation !== null}
+                        isBusy={stage === 'reading'}
+                        onPress={requestWrite}
+                        style={styles.writeButton}
+                    />
+                </View>
+            </KeyboardStickyView>
+            <ConfirmationSheet
+                isOpen={isConfirmingDiscard}
+                onClose={() => setIsConfirmingDiscard(false)}
+                title={t('configuration.discard.title')}
+                message={t('configuration.discard.message')}
+                confirmLabel={t('configuration.discard.confirm')}
+                isDestructive
+                onConfirm={confirmDiscard}
+            />
+        </>
+    );
+}
+
+const useStyles = createStylesHook((colors) => ({
+    bar: {
+        gap: 8,
+        paddingTop: SPACING.gap,
+        paddingHorizontal: SPACING.gutter,
+        borderTopWidth: 1,
+        borderTopColor: colors.border,
+        backgroundColor: colors.background,
+    },
+    buttons: { flexDirection: 'row', gap: 10 },
+    writeButton: { flex: 1 },
+}));
