@@ -59,8 +59,6 @@ export function createConfigWriteStore({ showError, auth, connection, deviceConf
 
         const changedFields = Object.fromEntries(changes.map(({ field, newValue }) => [field, newValue]));
         const [{ reason: writeError }] = await Promise.allSettled([client.writeConfig(changedFields, { signal })]);
-        configDraft.getState().setRejectedField(writeError?.details?.field ?? null);
-
         const config = await deviceConfig.getState().readConfig(client, { signal });
         const results = changes.map((change) => getVerifiedResult(change, config[change.field], writeError));
         onLogged(await Promise.all(loggedChanges.map(({ id }, index) => finishChange(id, results[index]))));
@@ -111,6 +109,7 @@ export function createConfigWriteStore({ showError, auth, connection, deviceConf
                 outcome.error = getErrorInfo(error);
             }
             if (get().stage === 'writing') {
+                configDraft.getState().setRejectedField(outcome.error?.details.field ?? null);
                 set({ stage: 'finished', outcome });
             }
         },
