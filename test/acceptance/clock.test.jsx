@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTimeMs, openTab, pressButton, renderConnectedApp } from '../support/appHarness';
 
+const DRIFTING_DEVICE = { serial: 'CP-230377', clockOffsetS: -300, config: { siteName: 'Korfez KM 18' } };
+
 const getDriftS = () => Number(screen.getByTestId('clock-drift').props.children.replace('−', '-'));
 
 const getClockTimesS = () =>
@@ -9,7 +11,7 @@ const getClockTimesS = () =>
 
 /** Connects to a device that is 5 minutes behind, and follows Home's warning to the Clock screen. */
 async function openClockFromWarning(role) {
-    await renderConnectedApp({ role, devices: [{ serial: 'CP-230377', clockOffsetS: -300 }] });
+    await renderConnectedApp({ role, devices: [DRIFTING_DEVICE] });
     await openTab('Home');
     await pressButton(/Clock drift/);
 }
