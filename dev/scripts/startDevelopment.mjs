@@ -1,13 +1,13 @@
 // Starts the accounts server and the dev entry. docs/server.md lists the environment variables.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { cpSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 
-import runConcurrently from 'concurrently';
-
-import { requireServerPackages, SERVER_DIRECTORY } from '../../scripts/serverPython.mjs';
+import { PYTHON_PATH, requireServerPackages, SERVER_DIRECTORY } from '../../scripts/serverPython.mjs';
 import {
     createServerEnvironment,
     dropTemporaryDatabase,
@@ -22,6 +22,7 @@ import {
 import { formatOrigin, listLocalOrigins, requireFreePort } from './network.mjs';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+const CHILD_STDIO = ['ignore', 'inherit', 'inherit'];
 
 /** Skia draws with CanvasKit in a browser, and Expo serves it from dev/public. */
 function copyCanvasKit() {
@@ -43,31 +44,39 @@ async function printSummaryWhenReady({ apiHost, apiPort, previewPort }, signal) 
     console.log(`\n${lines.join('\n')}\n`);
 }
 
-/** Runs both processes until a signal arrives or one of them exits. */
-async function runProcesses({ databaseUrl, apiHost, apiPort, previewPort }) {
-    const server = {
-        name: 'server',
-        command: `exec .venv/bin/python ${SERVER_ARGUMENTS.join(' ')}`,
+function spawnServer({ databaseUrl, apiHost, apiPort, previewPort }) {
+    const corsOrigins = listLocalOrigins(previewPort);
+    return spawn(PYTHON_PATH, SERVER_ARGUMENTS, {
         cwd: SERVER_DIRECTORY,
-        env: createServerEnvironment({
-            databaseUrl,
-            host: apiHost,
-            port: apiPort,
-            corsOrigins: listLocalOrigins(previewPort),
-        }),
-    };
-    const app = {
-        name: 'app',
-        command: `exec node_modules/.bin/expo start dev --port ${previewPort}`,
+        env: createServerEnvironment({ databaseUrl, host: apiHost, port: apiPort, corsOrigins }),
+        stdio: CHILD_STDIO,
+    });
+}
+
+function spawnExpo({ apiPort, previewPort }) {
+    return spawn(join(ROOT_DIRECTORY, 'node_modules/.bin/expo'), ['start', 'dev', '--port', String(previewPort)], {
         cwd: ROOT_DIRECTORY,
         env: {
+            ...process.env,
             EXPO_PUBLIC_API_PORT: String(apiPort),
             EXPO_OFFLINE: '1',
             EXPO_NO_TELEMETRY: '1',
             EXPO_UNSTABLE_HEADLESS: '1',
         },
-    };
-    await runConcurrently([server, app], { killOthersOn: ['success', 'failure'], prefixColors: ['auto'] }).result;
+        stdio: CHILD_STDIO,
+    });
+}
+
+/** Waits until `signal` aborts or one of `childProcesses` exits, then stops them all. */
+async function superviseProcesses(childProcesses, signal) {
+    const exits = childProcesses.map((childProcess) => once(childProcess, 'exit'));
+    try {
+        await Promise.race([...exits, once(signal, 'abort')]);
+    } finally {
+        // Ctrl-C has already sent them SIGINT, and a second SIGINT would make uvicorn skip its shutdown.
+        childProcesses.forEach((childProcess) => childProcess.kill('SIGTERM'));
+        await Promise.allSettled(exits);
+    }
 }
 
 async function main() {
@@ -101,8 +110,7 @@ async function main() {
                 console.error(error.message);
             }
         });
-        // concurrently prints how each process ended. Only a signal is a normal reason for them to stop.
-        await Promise.allSettled([runProcesses(config)]);
+        await superviseProcesses([spawnServer(config), spawnExpo(config)], shutdown.signal);
         process.exitCode = shutdown.signal.aborted ? 0 : 1;
     } finally {
         shutdown.abort();
