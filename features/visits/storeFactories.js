@@ -1,1 +1,3 @@
-export const VISIT_STORE_FACTORIES = {};
+import { createVisitsStore } from './visitsStore';
+
+export const VISIT_STORE_FACTORIES = { visits: createVisitsStore };
