@@ -17,11 +17,12 @@ function checkSession(auth) {
 }
 
 /** Migrates storage, then calls `loadStoredData` on each store that has it. Launch never waits for the network. */
-export async function loadStores(stores, { asyncStorage }) {
+export async function loadStores(stores, { asyncStorage, crashReporter }) {
     try {
         await migrateStorage(createKeyValueStorage(asyncStorage));
         await Promise.all(Object.values(stores).map((store) => store.getState().loadStoredData?.()));
     } catch (error) {
+        crashReporter.recordError(error);
         stores.lifecycle.setState({ status: 'failed', error: getErrorInfo(error) });
         return;
     }
@@ -30,7 +31,7 @@ export async function loadStores(stores, { asyncStorage }) {
 }
 
 /** Loads the stores and feeds them the system's events. Returns the function that ends all their activity. */
-export function startStores(stores, { appState, transport, asyncStorage }) {
+export function startStores(stores, { appState, transport, asyncStorage, crashReporter }) {
     const { lifecycle, auth, bluetooth, connection, scan } = stores;
     const unsubscribeAppState = appState.subscribe((isActive) => {
         lifecycle.setState({ isActive });
@@ -40,7 +41,7 @@ export function startStores(stores, { appState, transport, asyncStorage }) {
     });
     const unsubscribeTransport = transport.onStateChange(() => bluetooth.getState().refreshState());
     const sessionTimerId = setInterval(() => checkSession(auth), SESSION_CHECK_INTERVAL_MS);
-    loadStores(stores, { asyncStorage });
+    loadStores(stores, { asyncStorage, crashReporter });
 
     return function stopStores() {
         unsubscribeAppState();

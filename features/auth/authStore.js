@@ -5,7 +5,7 @@ import { isSessionRefusal } from '../../services/api/apiClient';
 import { AppError, getErrorInfo } from '../../utils/errors';
 import { createSelectorStore } from '../../utils/store';
 
-const SIGNED_OUT = { token: null, user: null, expiresAt: null };
+const SIGNED_OUT = { token: null, user: null, verifiedAt: null, expiresAt: null };
 const SESSION_EXPIRED = { code: 'session_expired' };
 
 export const useAuthStore = createStoreHook('auth');
@@ -15,8 +15,10 @@ export function usePermission(permission) {
 }
 
 /** `waitUntilInterruptible` delays a refusal, an expiry or a role change until no device change is in progress. */
-export function createAuthStore({ apiClient, secureStore, storage, showError, waitUntilInterruptible }) {
+export function createAuthStore({ apiClient, secureStore, storage, crashReporter, showError, waitUntilInterruptible }) {
     const repository = createSessionRepository({ secureStore, storage });
+    let refreshCount = 0;
+    let appliedRefreshNumber = 0;
 
     async function revokeQueuedTokens() {
         for (const token of await repository.readRevocationQueue()) {
@@ -29,20 +31,34 @@ export function createAuthStore({ apiClient, secureStore, storage, showError, wa
     }
 
     return createSelectorStore((set, get) => {
-        /** Does nothing when `token` is no longer the current one. `error` tells the user why the session ended. */
-        async function endSession(token, error) {
+        /** `error` tells the user why the session ended. */
+        async function endSession(error) {
+            set({ ...SIGNED_OUT, error });
+            await repository.deleteSession().catch(showError);
+            get().retryRevocations();
+        }
+
+        /** Runs `action` once no device change is in progress, unless the session of `token` has ended by then. */
+        async function runWhenInterruptible(token, action) {
             await waitUntilInterruptible();
             if (get().token === token) {
-                set({ ...SIGNED_OUT, error });
-                await repository.deleteSession().catch(showError);
-                get().retryRevocations();
+                await action();
             }
         }
 
-        async function saveSession(session) {
-            set(session);
-            await repository.writeSession(session).catch(showError);
+        /** Settles like `request`, and ends the session when the API refused `token`. */
+        async function endSessionOnRefusal(token, request) {
+            try {
+                return await request;
+            } catch (error) {
+                if (isSessionRefusal(error)) {
+                    runWhenInterruptible(token, () => endSession(getErrorInfo(error)));
+                }
+                throw error;
+            }
         }
+
+        const isExpired = () => get().token !== null && get().expiresAt <= Date.now();
 
         return {
             ...SIGNED_OUT,
@@ -51,7 +67,12 @@ export function createAuthStore({ apiClient, secureStore, storage, showError, wa
             error: null,
 
             async loadStoredData() {
-                set((await repository.readSession().catch(showError)) ?? SIGNED_OUT);
+                try {
+                    set((await repository.readSession()) ?? SIGNED_OUT);
+                } catch (error) {
+                    crashReporter.recordError(error);
+                    set({ error: getErrorInfo(error) });
+                }
                 await get().endExpiredSession();
             },
 
@@ -61,8 +82,9 @@ export function createAuthStore({ apiClient, secureStore, storage, showError, wa
                 }
                 set({ isSigningIn: true, error: null });
                 try {
-                    const { token, user, expiresAt } = await apiClient.createSession({ username, password });
-                    await saveSession({ token, user, expiresAt });
+                    const session = await apiClient.createSession({ username: username.trim(), password });
+                    set(session);
+                    await repository.writeSession(session).catch(showError);
                     get().retryRevocations();
                 } catch (error) {
                     set({ error: getErrorInfo(error) });
@@ -71,47 +93,49 @@ export function createAuthStore({ apiClient, secureStore, storage, showError, wa
                 }
             },
 
-            signOut: () => endSession(get().token, null),
+            signOut: () => runWhenInterruptible(get().token, () => endSession(null)),
 
-            /** Updates the role and the expiry. The cached session stays when the server is unreachable. */
+            /**
+             * Updates the role and the expiry, and resolves with null. When the request fails, resolves with its
+             * `ApiError`; only a refusal of the token ends the cached session.
+             */
             async refreshSession() {
                 const { token } = get();
                 if (!token) {
-                    return;
+                    return null;
                 }
+                refreshCount += 1;
+                const refreshNumber = refreshCount;
+                let status;
                 try {
-                    const { user, expiresAt } = await apiClient.getSession(token);
-                    await waitUntilInterruptible();
-                    if (get().token === token) {
-                        await saveSession({ token, user, expiresAt });
-                    }
+                    status = await endSessionOnRefusal(token, apiClient.getSession(token));
                 } catch (error) {
-                    if (isSessionRefusal(error)) {
-                        await endSession(token, getErrorInfo(error));
-                    }
+                    return error;
                 }
+                // Responses can arrive out of order, and an older one must not restore a previous role.
+                if (get().token === token && refreshNumber > appliedRefreshNumber) {
+                    appliedRefreshNumber = refreshNumber;
+                    set({ verifiedAt: status.verifiedAt, expiresAt: status.expiresAt });
+                    runWhenInterruptible(token, () => set({ user: status.user }));
+                    await repository.writeSession({ token, ...status }).catch(showError);
+                }
+                return null;
             },
 
             async endExpiredSession() {
-                const { token, expiresAt } = get();
-                if (token && Date.parse(expiresAt) <= Date.now()) {
-                    await endSession(token, SESSION_EXPIRED);
+                if (isExpired()) {
+                    // A refresh can extend the session during the wait.
+                    await runWhenInterruptible(get().token, () => isExpired() && endSession(SESSION_EXPIRED));
                 }
             },
 
-            retryRevocations: () => revokeQueuedTokens().catch(showError),
+            // This runs every minute without a user action, so a failure shows no toast.
+            retryRevocations: () => revokeQueuedTokens().catch((error) => crashReporter.recordError(error)),
 
             /** Rejects with an `ApiError` for the form to show. */
-            async changePassword({ currentPassword, newPassword }) {
+            changePassword({ currentPassword, newPassword }) {
                 const { token } = get();
-                try {
-                    await apiClient.changePassword(token, { currentPassword, newPassword });
-                } catch (error) {
-                    if (isSessionRefusal(error)) {
-                        endSession(token, getErrorInfo(error));
-                    }
-                    throw error;
-                }
+                return endSessionOnRefusal(token, apiClient.changePassword(token, { currentPassword, newPassword }));
             },
 
             assertPermission(permission) {

@@ -1,14 +1,24 @@
+import { AppError } from '../../utils/errors';
+
 const SESSION_KEY = 'session';
 const REVOCATION_QUEUE_KEY = 'revocationQueue';
 
 // The iOS keychain survives a reinstall and AsyncStorage does not, so a session counts only while this key exists.
 const SESSION_MARKER_KEY = 'sessionMarker';
 
-/**
- * Stores the session, and the tokens of ended sessions until the server has revoked them.
- *
- * @typedef {import('../../services/api/schema').components['schemas']['LoginResponse']} Session
- */
+/** @typedef {import('../../services/api/apiClient').SessionStatus & { token: string }} Session */
+
+/** @returns {?Session} Null when `text` is not a complete session. */
+function parseSession(text) {
+    try {
+        const session = JSON.parse(text);
+        return session.token && session.user.role && Number.isFinite(session.expiresAt) ? session : null;
+    } catch {
+        return null;
+    }
+}
+
+/** Stores the session, and the tokens of ended sessions until the server has revoked them. */
 export function createSessionRepository({ secureStore, storage }) {
     let lastTask = Promise.resolve();
 
@@ -18,15 +28,23 @@ export function createSessionRepository({ secureStore, storage }) {
         return lastTask;
     }
 
-    const readSecret = async (key) => JSON.parse(await secureStore.getItem(key));
-    const writeSecret = (key, value) => secureStore.setItem(key, JSON.stringify(value));
-    const readQueue = async () => (await readSecret(REVOCATION_QUEUE_KEY)) ?? [];
+    // A token contains no space.
+    const readQueue = async () => (await secureStore.getItem(REVOCATION_QUEUE_KEY))?.split(' ') ?? [];
+
+    function writeQueue(tokens) {
+        return tokens.length > 0
+            ? secureStore.setItem(REVOCATION_QUEUE_KEY, tokens.join(' '))
+            : secureStore.deleteItem(REVOCATION_QUEUE_KEY);
+    }
 
     async function moveSessionToQueue() {
-        const session = await readSecret(SESSION_KEY);
-        if (session) {
+        try {
+            const session = parseSession(await secureStore.getItem(SESSION_KEY));
+            if (session) {
+                await writeQueue([...(await readQueue()), session.token]);
+            }
+        } finally {
             await secureStore.deleteItem(SESSION_KEY);
-            await writeSecret(REVOCATION_QUEUE_KEY, [...(await readQueue()), session.token]);
         }
     }
 
@@ -34,17 +52,21 @@ export function createSessionRepository({ secureStore, storage }) {
         /** @type {() => Promise<Session | null>} */
         readSession: () =>
             enqueueTask(async () => {
-                if (await storage.readJson(SESSION_MARKER_KEY)) {
-                    return readSecret(SESSION_KEY);
+                if (!(await storage.readText(SESSION_MARKER_KEY))) {
+                    await moveSessionToQueue();
+                    return null;
                 }
-                await moveSessionToQueue();
-                return null;
+                const session = parseSession(await secureStore.getItem(SESSION_KEY));
+                if (!session) {
+                    throw new AppError('session_unreadable', `secure item ${SESSION_KEY} is missing or malformed`);
+                }
+                return session;
             }),
 
         writeSession: (session) =>
             enqueueTask(async () => {
-                await writeSecret(SESSION_KEY, session);
-                await storage.writeJson(SESSION_MARKER_KEY, true);
+                await secureStore.setItem(SESSION_KEY, JSON.stringify(session));
+                await storage.writeText(SESSION_MARKER_KEY, 'true');
             }),
 
         // Either deletion ends the session, so neither waits for the other to succeed.
@@ -55,8 +77,7 @@ export function createSessionRepository({ secureStore, storage }) {
 
         removeFromRevocationQueue: (revokedToken) =>
             enqueueTask(async () => {
-                const remainingTokens = (await readQueue()).filter((token) => token !== revokedToken);
-                await writeSecret(REVOCATION_QUEUE_KEY, remainingTokens);
+                await writeQueue((await readQueue()).filter((token) => token !== revokedToken));
             }),
     };
 }

@@ -4,13 +4,30 @@ import { AppError } from '../../utils/errors';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
+/**
+ * Both timestamps are Unix milliseconds on the phone's clock.
+ *
+ * @typedef {object} SessionStatus
+ * @property {Schemas['User']} user
+ * @property {number} verifiedAt When the server confirmed the session.
+ * @property {number} expiresAt
+ */
+
 const REQUEST_TIMEOUT_MS = 10_000;
 
-/** @type {Schemas['ErrorResponse']['code'][]} */
-const SESSION_REFUSAL_CODES = ['invalid_session', 'session_expired', 'account_disabled'];
+/** @type {Partial<Record<Schemas['ErrorResponse']['code'], number>>} */
+const STATUS_BY_REFUSAL_CODE = {
+    wrong_password: 400,
+    invalid_credentials: 401,
+    invalid_session: 401,
+    session_expired: 401,
+    account_disabled: 403,
+    body_too_large: 413,
+    invalid_request: 422,
+    too_many_attempts: 429,
+};
 
-/** @type {Schemas['ErrorResponse']['code'][]} */
-const REQUEST_REFUSAL_CODES = ['invalid_credentials', 'wrong_password', 'too_many_attempts', 'invalid_request'];
+const SESSION_REFUSAL_CODES = ['invalid_session', 'session_expired', 'account_disabled'];
 
 export class ApiError extends AppError {
     name = 'ApiError';
@@ -23,21 +40,34 @@ export function isSessionRefusal(error) {
 
 /** A captive portal or a proxy can answer with any status, so only the API's own error codes are refusals. */
 function createResponseError({ status, data, headers }) {
-    if (![...SESSION_REFUSAL_CODES, ...REQUEST_REFUSAL_CODES].includes(data?.code)) {
+    if (STATUS_BY_REFUSAL_CODE[data?.code] !== status) {
         return new ApiError('server_unreachable', `status ${status} has no usable API response`);
     }
-    const retryAfterMin = Math.ceil(Number(headers['retry-after'] ?? 60) / 60);
+    const retryAfterMin = Math.ceil(Number(headers['retry-after']) / 60) || 1;
     return new ApiError(data.code, `request was refused with status ${status}`, { details: { retryAfterMin } });
 }
 
-const isSessionResponse = ({ status, data }) => status === 200 && Boolean(data?.user?.role && data.expiresAt);
+/**
+ * Moves the expiry from the server's clock to the phone's, so that a wrong phone clock does not change the lifetime.
+ *
+ * @param {import('axios').AxiosResponse<Schemas['SessionResponse']>} response
+ * @returns {SessionStatus}
+ */
+function parseSessionStatus({ data, headers }) {
+    const verifiedAt = Date.now();
+    const serverTimeMs = Date.parse(headers.date) || verifiedAt;
+    return { user: data.user, verifiedAt, expiresAt: verifiedAt + Date.parse(data.expiresAt) - serverTimeMs };
+}
+
+const isSessionResponse = ({ status, data }) =>
+    status === 200 && Boolean(data?.user?.role && Date.parse(data.expiresAt));
 const isEmptyResponse = ({ status }) => status === 204;
 
 /** @param {{ baseUrl: string, adapter?: import('axios').AxiosAdapter }} options */
 export function createApiClient({ baseUrl, adapter }) {
     const httpClient = createAxios({ baseURL: baseUrl, adapter, validateStatus: null });
 
-    async function sendRequest({ token, isExpectedResponse, ...request }) {
+    async function sendRequest({ token, ...request }, isExpectedResponse) {
         const timeoutController = new AbortController();
         const timerId = setTimeout(() => timeoutController.abort(), REQUEST_TIMEOUT_MS);
         const headers = token ? { Authorization: `Bearer ${token}` } : {};
@@ -54,23 +84,29 @@ export function createApiClient({ baseUrl, adapter }) {
         if (!isExpectedResponse(response)) {
             throw createResponseError(response);
         }
-        return response.data;
+        return response;
     }
 
     return {
-        /** @type {(data: Schemas['LoginRequest']) => Promise<Schemas['LoginResponse']>} */
-        createSession: (data) =>
-            sendRequest({ method: 'post', url: '/auth/login', data, isExpectedResponse: isSessionResponse }),
+        /** @type {(data: Schemas['LoginRequest']) => Promise<SessionStatus & { token: string }>} */
+        async createSession(data) {
+            const response = await sendRequest({ method: 'post', url: '/auth/login', data }, isSessionResponse);
+            return { token: response.data.token, ...parseSessionStatus(response) };
+        },
 
-        /** @type {(token: string) => Promise<Schemas['SessionResponse']>} */
-        getSession: (token) => sendRequest({ method: 'get', url: '/me', token, isExpectedResponse: isSessionResponse }),
+        /** @type {(token: string) => Promise<SessionStatus>} */
+        async getSession(token) {
+            return parseSessionStatus(await sendRequest({ method: 'get', url: '/me', token }, isSessionResponse));
+        },
 
         /** @type {(token: string) => Promise<void>} */
-        revokeSession: (token) =>
-            sendRequest({ method: 'post', url: '/auth/logout', token, isExpectedResponse: isEmptyResponse }),
+        async revokeSession(token) {
+            await sendRequest({ method: 'post', url: '/auth/logout', token }, isEmptyResponse);
+        },
 
         /** @type {(token: string, data: Schemas['PasswordChangeRequest']) => Promise<void>} */
-        changePassword: (token, data) =>
-            sendRequest({ method: 'post', url: '/me/password', token, data, isExpectedResponse: isEmptyResponse }),
+        async changePassword(token, data) {
+            await sendRequest({ method: 'post', url: '/me/password', token, data }, isEmptyResponse);
+        },
     };
 }

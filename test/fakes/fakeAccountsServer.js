@@ -2,8 +2,6 @@ import { AxiosError, CanceledError } from 'axios';
 
 import testLogins from '../../dev/testLogins.json';
 
-const SESSION_DURATION_MS = 30 * 86_400_000;
-
 const createRefusal = (status, code) => ({ status, data: { code, message: code } });
 
 /**
@@ -18,11 +16,17 @@ export function createFakeAccountsServer() {
         /** @type {'online' | 'offline' | 'stalled' | { status: number, data?: unknown, headers?: object }} */
         network: 'online',
         responseDelayMs: 0,
+        /** The server's clock minus the phone's. */
+        clockOffsetMs: 0,
+        /** The remaining lifetime that a login or `/me` reports. */
+        sessionLifetimeMs: 30 * 86_400_000,
         adapter: handleRequest,
     };
 
+    const getServerTimeMs = () => Date.now() + server.clockOffsetMs;
+
     function describeSession({ user: { username, displayName, role }, signedInAt }) {
-        const expiresAt = new Date(Date.now() + SESSION_DURATION_MS).toISOString();
+        const expiresAt = new Date(getServerTimeMs() + server.sessionLifetimeMs).toISOString();
         return { expiresAt, user: { id: `${username}-id`, displayName, role, signedInAt } };
     }
 
@@ -35,7 +39,7 @@ export function createFakeAccountsServer() {
             return createRefusal(403, 'account_disabled');
         }
         const token = `test-token-${server.requests.length}`;
-        server.sessions.set(token, { user, signedInAt: new Date().toISOString() });
+        server.sessions.set(token, { user, signedInAt: new Date(getServerTimeMs()).toISOString() });
         return { status: 200, data: { token, ...describeSession(server.sessions.get(token)) } };
     }
 
@@ -85,7 +89,7 @@ export function createFakeAccountsServer() {
         if (server.responseDelayMs > 0) {
             await new Promise((resolve) => setTimeout(resolve, server.responseDelayMs));
         }
-        return { headers: {}, ...response };
+        return { headers: { date: new Date(getServerTimeMs()).toUTCString() }, ...response };
     }
 
     return server;

@@ -1,3 +1,69 @@
+import { useRouter } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button';
+import Notice from '../../../components/Notice';
+import { useNowMs } from '../../../hooks/useNowMs';
+import { useToastStore } from '../../../hooks/useStores';
+import { useFormatters } from '../../preferences/useFormatters';
+import { useAuthStore } from '../authStore';
+import { getExpiryWarning } from '../sessionExpiry';
+
+function RenewButton() {
+    const { t } = useTranslation();
+    const refreshSession = useAuthStore((state) => state.refreshSession);
+    const showError = useToastStore((state) => state.showError);
+    const [isRenewing, setIsRenewing] = useState(false);
+
+    async function renewSession() {
+        setIsRenewing(true);
+        const error = await refreshSession();
+        setIsRenewing(false);
+        if (error) {
+            showError(error);
+        }
+    }
+
+    return (
+        <Button
+            size="small"
+            variant="secondary"
+            icon={RefreshCw}
+            label={t('auth.expiry.renew')}
+            isBusy={isRenewing}
+            onPress={renewSession}
+        />
+    );
+}
+
+/** Warns during the last days in which the app opens without the server. */
 export default function SessionExpiryNotice() {
-    return null;
+    const { t } = useTranslation();
+    const router = useRouter();
+    const { formatDateTime } = useFormatters();
+    const session = useAuthStore();
+    const warning = getExpiryWarning(session, useNowMs());
+    if (!warning) {
+        return null;
+    }
+
+    const { dayCount, isRenewable } = warning;
+    const deadline = formatDateTime(session.expiresAt);
+    const noticeProps = {
+        icon: CalendarClock,
+        tone: 'warning',
+        title: dayCount === 0 ? t('auth.expiry.today') : t('auth.expiry.inDays', { count: dayCount }),
+    };
+    if (!isRenewable) {
+        const message = t('auth.expiry.signInMessage', { deadline });
+        return <Notice {...noticeProps} message={message} onPress={() => router.navigate('/settings')} />;
+    }
+    return (
+        <Notice {...noticeProps} message={t('auth.expiry.renewMessage', { deadline })}>
+            <RenewButton />
+        </Notice>
+    );
 }

@@ -1,7 +1,7 @@
 import User from 'lucide-react-native/icons/user';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../components/Button';
 import ErrorNotice from '../../../components/ErrorNotice';
@@ -10,33 +10,25 @@ import TextField from '../../../components/TextField';
 import ThemedText from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/layout';
 import { useAuthStore } from '../authStore';
+import { validateSignIn } from '../credentialRules';
+import { useCredentialForm } from '../useCredentialForm';
 
 export default function SignInForm() {
     const { t } = useTranslation();
     const { isSigningIn, error, signIn } = useAuthStore();
-    const [username, setUsername] = useState('');
-    const [password, setPassword] = useState('');
-    const [wasSubmitted, setWasSubmitted] = useState(false);
+    const { getFieldProps, submitForm } = useCredentialForm({
+        initialValues: { username: '', password: '' },
+        validateValues: validateSignIn,
+        onSubmit: signIn,
+    });
     const passwordInputRef = useRef(null);
-    const isUsernameMissing = username.trim() === '';
-    const isPasswordMissing = password === '';
-
-    function submitForm() {
-        setWasSubmitted(true);
-        if (!isUsernameMissing && !isPasswordMissing) {
-            Keyboard.dismiss();
-            signIn({ username, password });
-        }
-    }
 
     return (
         <View style={styles.form}>
             <TextField
                 label={t('auth.username')}
                 icon={User}
-                value={username}
-                onChangeText={setUsername}
-                errorText={wasSubmitted && isUsernameMissing ? t('auth.usernameRequired') : undefined}
+                {...getFieldProps('username')}
                 autoCapitalize="none"
                 autoCorrect={false}
                 autoComplete="username"
@@ -47,9 +39,7 @@ export default function SignInForm() {
             <PasswordField
                 ref={passwordInputRef}
                 label={t('auth.password')}
-                value={password}
-                onChangeText={setPassword}
-                errorText={wasSubmitted && isPasswordMissing ? t('auth.passwordRequired') : undefined}
+                {...getFieldProps('password')}
                 autoComplete="current-password"
                 returnKeyType="go"
                 onSubmitEditing={submitForm}
