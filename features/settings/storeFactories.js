@@ -1,1 +1,5 @@
-export const SETTINGS_STORE_FACTORIES = {};
+import { createLocalDataStore } from './localDataStore';
+
+export const SETTINGS_STORE_FACTORIES = {
+    localData: createLocalDataStore,
+};
