@@ -10,6 +10,7 @@ import ScrollContent from '../../components/ScrollContent';
 import ThemedIcon from '../../components/ThemedIcon';
 import ThemedText from '../../components/ThemedText';
 import { CENTERED_COLUMN, SPACING } from '../../constants/layout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import LanguageToggle from '../preferences/components/LanguageToggle';
 
 // Keeps the Sign in button above the keyboard while the password is typed.
@@ -17,16 +18,19 @@ const KEYBOARD_CLEARANCE = 110;
 
 export default function SignInScreen() {
     const { t } = useTranslation();
+    // On a small phone the logo shares the first row, so that an error leaves the Sign in button visible.
+    const isCompact = useIsCompactLayout();
     const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
 
     return (
         <ScreenBackground>
             <ScrollContent bottomOffset={KEYBOARD_CLEARANCE} contentStyle={[styles.content, { paddingBottom }]}>
-                <View style={styles.language}>
+                <View style={styles.header}>
+                    <View>{isCompact && <BrandMark />}</View>
                     <LanguageToggle />
                 </View>
                 <View style={styles.main}>
-                    <BrandMark />
+                    {!isCompact && <BrandMark />}
                     <View style={styles.introduction}>
                         <ThemedText role="heading" variant="display">
                             Katovolt
@@ -50,7 +54,7 @@ export default function SignInScreen() {
 
 const styles = StyleSheet.create({
     content: { ...CENTERED_COLUMN, maxWidth: 480, flexGrow: 1, paddingTop: 8 },
-    language: { alignSelf: 'flex-end' },
+    header: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
     main: { flexGrow: 1, justifyContent: 'center', gap: SPACING.gutter },
     introduction: { gap: 8, marginBottom: 8 },
     privacy: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },

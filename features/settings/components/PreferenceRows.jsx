@@ -3,15 +3,32 @@ import Languages from 'lucide-react-native/icons/languages';
 import Ruler from 'lucide-react-native/icons/ruler';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import AppearanceRow from './AppearanceRow';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import SegmentedControl from '../../../components/SegmentedControl';
+import { SPACING } from '../../../constants/layout';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import LanguageToggle from '../../preferences/components/LanguageToggle';
 import { usePreferencesStore } from '../../preferences/preferencesStore';
 import { useFormatters } from '../../preferences/useFormatters';
 import { useCriteria } from '../../protection/criteriaStore';
+
+/** In the compact layout a title would break within a word beside `toggle`, so the toggle goes under it. */
+function ToggleRow({ icon, title, toggle }) {
+    const isCompact = useIsCompactLayout();
+    if (!isCompact) {
+        return <ListRow icon={icon} title={title} trailing={toggle} />;
+    }
+    return (
+        <View style={styles.stackedRow}>
+            <ListRow icon={icon} title={title} />
+            {toggle}
+        </View>
+    );
+}
 
 function PotentialUnitToggle() {
     const { t } = useTranslation();
@@ -38,8 +55,8 @@ export default function PreferenceRows() {
 
     return (
         <ListGroup>
-            <ListRow icon={Languages} title={t('common.language')} trailing={<LanguageToggle />} />
-            <ListRow icon={Ruler} title={t('settings.unit.title')} trailing={<PotentialUnitToggle />} />
+            <ToggleRow icon={Languages} title={t('common.language')} toggle={<LanguageToggle />} />
+            <ToggleRow icon={Ruler} title={t('settings.unit.title')} toggle={<PotentialUnitToggle />} />
             <AppearanceRow />
             <ListRow
                 icon={ShieldCheck}
@@ -53,3 +70,7 @@ export default function PreferenceRows() {
         </ListGroup>
     );
 }
+
+const styles = StyleSheet.create({
+    stackedRow: { paddingBottom: SPACING.gap },
+});
