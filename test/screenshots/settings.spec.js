@@ -2,7 +2,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { expect, test } from './fixtures';
 import { HEALTHY_SERIAL } from '../e2e/support/appDriver';
+import { openDeviceSection } from '../e2e/support/deviceTab';
 
+const LARGE_ARCHIVE_SERIAL = 'CP-231208';
 const PASSWORD_URL = '**/me/password';
 
 // A row's accessible name continues with its subtitle.
@@ -29,7 +31,10 @@ test('rows, appearance and About', async ({ app, page, captureState }) => {
 test('local data and sign-out', async ({ app, page, captureState }) => {
     const signOutRow = getRow(page, app.t('settings.signOut.action'));
     await app.signIn();
-    await app.connectDevice(HEALTHY_SERIAL);
+    await app.connectDevice();
+    await app.openTab('archives');
+    await app.pressButton(app.t('archives.download.start'));
+    await expect(app.getControl('button', app.t('archives.download.open'))).toBeVisible();
     await app.openTab('settings');
     await captureState('settings', { includeTablet: true });
     await signOutRow.scrollIntoViewIfNeeded();
@@ -45,6 +50,31 @@ test('local data and sign-out', async ({ app, page, captureState }) => {
     await app.pressButton(app.t('settings.clear.confirm'));
     await expect(app.getText(app.t('settings.clear.done'))).toBeVisible();
     await captureState('settings-cleared');
+});
+
+test('during a download', async ({ app, page, captureState }) => {
+    await app.signIn();
+    await app.connectDevice(LARGE_ARCHIVE_SERIAL);
+    await app.callDevice(LARGE_ARCHIVE_SERIAL, 'setResponseDelay', 500);
+    await app.openTab('archives');
+    await app.pressButton(app.t('archives.download.start'));
+    await app.openTab('settings');
+
+    await getRow(page, app.t('settings.signOut.action')).click();
+    await captureState('settings-sign-out-downloading');
+    await app.pressButton(app.t('common.cancel'));
+    await captureState('settings-downloading');
+    await getRow(page, app.t('settings.localData.title')).click();
+    await captureState('settings-local-data-downloading');
+});
+
+test('during a write', async ({ app, page, captureState }) => {
+    await openDeviceSection(app, 'clock', { serial: HEALTHY_SERIAL });
+    await app.callDevice(HEALTHY_SERIAL, 'setResponseDelay', 1800);
+    await app.pressButton(app.t('clock.set'));
+    await app.openTab('settings');
+    await getRow(page, app.t('settings.signOut.action')).scrollIntoViewIfNeeded();
+    await captureState('settings-writing');
 });
 
 test('change password', async ({ app, page, captureState }) => {
