@@ -1,3 +1,5 @@
+import { isFuture } from 'date-fns/isFuture';
+
 import { hasPermission } from './permissions';
 import { createSessionRepository } from './sessionRepository';
 import { createStoreHook } from '../../hooks/useStores';
@@ -52,13 +54,13 @@ export function createAuthStore({ apiClient, secureStore, storage, crashReporter
                 return await request;
             } catch (error) {
                 if (isSessionRefusal(error)) {
-                    runWhenInterruptible(token, () => endSession(getErrorInfo(error)));
+                    await runWhenInterruptible(token, () => endSession(getErrorInfo(error)));
                 }
                 throw error;
             }
         }
 
-        const isExpired = () => get().token !== null && get().expiresAt <= Date.now();
+        const isExpired = () => get().token !== null && !isFuture(get().expiresAt);
 
         return {
             ...SIGNED_OUT,
@@ -116,8 +118,8 @@ export function createAuthStore({ apiClient, secureStore, storage, crashReporter
                 if (get().token === token && refreshNumber > appliedRefreshNumber) {
                     appliedRefreshNumber = refreshNumber;
                     set({ verifiedAt: status.verifiedAt, expiresAt: status.expiresAt });
-                    runWhenInterruptible(token, () => set({ user: status.user }));
                     await repository.writeSession({ token, ...status }).catch(showError);
+                    await runWhenInterruptible(token, () => set({ user: status.user }));
                 }
                 return null;
             },

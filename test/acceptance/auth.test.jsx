@@ -38,14 +38,14 @@ test('acceptance check 12: Sign out disconnects and shows Sign-in, and the archi
     await openTab('Archives');
     await pressButton('Download');
     await advanceTimeMs(5000);
-    expect(device.getState().isConnected).toBe(true);
+    expect(device.getState().connections).toHaveLength(1);
 
     await openTab('Settings');
     await pressButton('Sign out');
     expect(screen.getByText('Signing in again needs internet')).toBeOnTheScreen();
     await pressButton('Yes, sign out');
 
-    expect(device.getState().isConnected).toBe(false);
+    expect(device.getState().connections).toHaveLength(0);
     expect(screen).toHavePathname('/sign-in');
 
     await submitSignIn('technician');
