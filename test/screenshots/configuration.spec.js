@@ -23,6 +23,11 @@ async function writeChanges(app, count, outcomeType) {
     await waitForText(app, `outcome.${outcomeType}.title`);
 }
 
+async function closeOutcome(app) {
+    await pressButton(app, 'outcome.close');
+    await expect(app.getText(translateKey(app, 'outcome.close'))).toBeHidden();
+}
+
 test('form', async ({ app, captureState }) => {
     await callDevice(app, 'forceStatus', STATUS.BUSY, { command: COMMAND.CONFIG_READ, count: 1000 });
     await openConfiguration(app);
@@ -61,18 +66,18 @@ test('write and change log', async ({ app, captureState }) => {
     await captureState('write-in-progress');
     await waitForText(app, 'outcome.ok.title');
     await captureState('write-verified');
-    await pressButton(app, 'outcome.close');
+    await closeOutcome(app);
 
     await fillInput(app, 'fields.archiveIntervalMin', '7');
     await callDevice(app, 'setStoredValueOverrides', { archiveIntervalMin: 5 });
     await writeChanges(app, 1, 'mismatch');
     await captureState('write-mismatch');
-    await pressButton(app, 'outcome.close');
+    await closeOutcome(app);
 
     await callDevice(app, 'forceStatus', STATUS.OUT_OF_RANGE, WRITE);
     await writeChanges(app, 1, 'fieldRejected');
     await captureState('write-rejected');
-    await pressButton(app, 'outcome.close');
+    await closeOutcome(app);
     await captureState('configuration-rejected-field');
 
     await fillInput(app, 'fields.interruptOnS', '0');
@@ -83,7 +88,7 @@ test('write and change log', async ({ app, captureState }) => {
     await pressButton(app, 'write.confirm');
     await waitForText(app, 'outcome.unverified.title');
     await captureState('write-unverified');
-    await pressButton(app, 'outcome.close');
+    await closeOutcome(app);
     await pressText(app, 'changeLog.title');
     await captureState('change-log', { includeTablet: true });
 });

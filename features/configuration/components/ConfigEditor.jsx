@@ -1,7 +1,7 @@
 import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 
 import ChangeLogLink from './ChangeLogLink';
 import ConfigFieldGroups from './ConfigFieldGroups';
@@ -13,12 +13,16 @@ import ScrollContent from '../../../components/ScrollContent';
 import { SPACING } from '../../../constants/layout';
 import { useConfigWriteStore } from '../configWriteStore';
 
-// Keeps the focused field and its error text above the bar, which rides on the keyboard.
-const KEYBOARD_CLEARANCE = WRITE_BAR_HEIGHT + 44;
+// Keeps the focused field's error text visible as well.
+const FIELD_CLEARANCE = 48;
+
+// A shorter window has no room for both the focused field and the bar between the header and the keyboard.
+const MIN_STICKY_BAR_WINDOW_HEIGHT = 700;
 
 /** `draft` is the result of `evaluateDraft`. */
 export default function ConfigEditor({ config, draft }) {
     const { t } = useTranslation();
+    const isBarSticky = useWindowDimensions().height >= MIN_STICKY_BAR_WINDOW_HEIGHT;
     const isReadingForReview = useConfigWriteStore((state) => state.stage === 'reading');
     const [isTemplatesSheetOpen, setIsTemplatesSheetOpen] = useState(false);
 
@@ -29,7 +33,10 @@ export default function ConfigEditor({ config, draft }) {
 
     return (
         <>
-            <ScrollContent bottomOffset={KEYBOARD_CLEARANCE} contentStyle={styles.content}>
+            <ScrollContent
+                bottomOffset={FIELD_CLEARANCE + (isBarSticky ? WRITE_BAR_HEIGHT : 0)}
+                contentStyle={styles.content}
+            >
                 <ConfigFieldGroups config={config} errors={draft.errors} />
                 <ListGroup>
                     <ListRow
@@ -42,7 +49,7 @@ export default function ConfigEditor({ config, draft }) {
                     <ChangeLogLink />
                 </ListGroup>
             </ScrollContent>
-            <WriteBar draft={draft} />
+            <WriteBar draft={draft} isSticky={isBarSticky} />
             <TemplatesSheet
                 isOpen={isTemplatesSheetOpen}
                 onClose={() => setIsTemplatesSheetOpen(false)}

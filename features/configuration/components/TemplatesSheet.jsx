@@ -85,6 +85,7 @@ export default function TemplatesSheet({ isOpen, onClose, draft }) {
     const stepRenderers = {
         list: () => ({
             title: t('configuration.templates.title'),
+            message: t('configuration.templates.listMessage'),
             warning: hasInvalidValues && t('configuration.templates.invalidValues'),
             content: (
                 <TemplateList

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import Button from '../../../components/Button';
 import ConfirmationSheet from '../../../components/ConfirmationSheet';
@@ -16,8 +16,19 @@ import { useConfigWriteStore } from '../configWriteStore';
 
 export const WRITE_BAR_HEIGHT = SIZE.button + 2 * SPACING.gap;
 
-/** Discard and Write, above the tab bar or the keyboard. `draft` is the result of `evaluateDraft`. */
-export default function WriteBar({ draft }) {
+/** Says why Write is unavailable, since an invalid field may be scrolled out of view. */
+function getDisabledReason({ errors }, activeOperation, t) {
+    if (activeOperation) {
+        return t(`connection.operations.${activeOperation}`);
+    }
+    const [invalidField] = Object.keys(errors);
+    return invalidField
+        ? t('configuration.write.invalidField', { field: t(`configuration.fields.${invalidField}`) })
+        : null;
+}
+
+/** Discard and Write, above the tab bar. A sticky bar moves up with the keyboard. */
+export default function WriteBar({ draft, isSticky }) {
     const { t } = useTranslation();
     const styles = useStyles();
     const { contentBottom } = useTabBarInsets();
@@ -26,6 +37,8 @@ export default function WriteBar({ draft }) {
     const { stage, reviewDraft } = useConfigWriteStore();
     const discardDraft = useConfigDraftStore((state) => state.discardDraft);
     const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+    const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+    const disabledReason = getDisabledReason(draft, activeOperation, t);
     const editCount = draft.editedFields.length;
 
     function requestDiscard() {
@@ -46,12 +59,13 @@ export default function WriteBar({ draft }) {
     return (
         <>
             <KeyboardStickyView
+                enabled={isSticky}
                 offset={{ opened: contentBottom - SPACING.gap }}
                 style={[styles.bar, { paddingBottom: contentBottom }]}
             >
-                {activeOperation && stage === 'idle' && (
+                {disabledReason && stage === 'idle' && !isKeyboardVisible && (
                     <ThemedText variant="caption" tone="textSecondary" align="center">
-                        {t(`connection.operations.${activeOperation}`)}
+                        {disabledReason}
                     </ThemedText>
                 )}
                 <View style={styles.buttons}>
@@ -71,7 +85,7 @@ export default function WriteBar({ draft }) {
                                 : t('configuration.write.idleAction')
                         }
                         size={size}
-                        disabled={editCount === 0 || !draft.isValid || !client || activeOperation !== null}
+                        disabled={editCount === 0 || !client || disabledReason !== null}
                         isBusy={stage === 'reading'}
                         onPress={requestWrite}
                         style={styles.writeButton}
