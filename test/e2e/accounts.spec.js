@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from './support/fixtures';
-import { runAdminCommand } from '../../dev/scripts/devServer.mjs';
+
+async function runAdminCommand(commandArguments, options) {
+    // Playwright compiles this file to CommonJS, where a static import of an ES module fails.
+    const devServer = await import('../../dev/scripts/devServer.mjs');
+    devServer.runAdminCommand(commandArguments, options);
+}
 
 /** Each test has its own user, so that the shared test logins stay usable. */
-function createTechnician() {
+async function createTechnician() {
     const credentials = { username: `crew-${randomUUID()}`, password: 'first password' };
-    runAdminCommand(['create-user', credentials.username, '--display-name', 'İzmit Crew'], credentials);
+    await runAdminCommand(['create-user', credentials.username, '--display-name', 'İzmit Crew'], credentials);
     return credentials;
 }
 
@@ -16,23 +21,23 @@ function returnToForeground(page) {
 }
 
 test("the app follows an administrator's role change, and then the disabling of the user", async ({ app, page }) => {
-    const credentials = createTechnician();
+    const credentials = await createTechnician();
     await app.submitSignIn(credentials);
     await app.openTab('settings');
     await expect(app.getText('Technician')).toBeVisible();
 
-    runAdminCommand(['set-role', credentials.username, 'engineer']);
+    await runAdminCommand(['set-role', credentials.username, 'engineer']);
     await returnToForeground(page);
     await expect(app.getText('Engineer')).toBeVisible();
 
-    runAdminCommand(['disable-user', credentials.username]);
+    await runAdminCommand(['disable-user', credentials.username]);
     await returnToForeground(page);
     await expect(page).toHaveURL('/sign-in');
     await expect(app.getText('Your account is disabled')).toBeVisible();
 });
 
 test('after a password change, only the new password signs in', async ({ app, page }) => {
-    const { username, password } = createTechnician();
+    const { username, password } = await createTechnician();
     const newPassword = 'ığüşöç İĞÜŞÖÇ 42';
     await app.submitSignIn({ username, password });
     await app.openTab('settings');
