@@ -108,7 +108,7 @@ export function createLiveStore({ connection, lifecycle, crashReporter }) {
             nextClient &&
             startPolling(nextClient, { onReading: publishReading, onError: publishError, onStale: markStale });
         markStale();
-        store.setState({ error: null });
+        store.setState({ error: null, ...(nextClient && advanceTimeline()) });
     }
 
     connection.subscribe(
