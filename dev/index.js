@@ -6,6 +6,8 @@ import { Platform } from 'react-native';
 import App from '../App';
 import { prepareBrowser } from './prepareBrowser';
 import { createDevAdapters } from './devAdapters';
+import { isPanelEnabled } from './panel/isPanelEnabled';
+import SimulatorLayout from './panel/SimulatorLayout';
 import { createSimulator } from './simulator/createSimulator';
 
 const simulator = createSimulator();
@@ -14,8 +16,12 @@ const adapters = createDevAdapters(simulator);
 // The end-to-end tests and the debugger console control the simulator through this global.
 globalThis.simulator = simulator;
 
+// Read once, because navigation replaces the address.
+const hasPanel = isPanelEnabled();
+
 function DevApp() {
-    return <App adapters={adapters} />;
+    const app = <App adapters={adapters} />;
+    return hasPanel ? <SimulatorLayout simulator={simulator}>{app}</SimulatorLayout> : app;
 }
 
 if (Platform.OS === 'web') {
