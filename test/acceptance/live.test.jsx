@@ -120,6 +120,17 @@ test('keeps the values and the shock hazard warning, with the reason, when the c
     expect(screen.getByText('Shock hazard')).toBeOnTheScreen();
 });
 
+test('says that a download holds the readings', async () => {
+    const { device } = await renderLive();
+    device.replaceArchive(10_000);
+    await openTab('Archives');
+
+    await pressButton('Download');
+    await openTab('Live');
+
+    expect(getCard('status').getByText(/^An archive download is in progress/)).toBeOnTheScreen();
+});
+
 test('offers to find a device after Disconnect', async () => {
     await renderLive();
 
