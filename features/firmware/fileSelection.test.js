@@ -64,6 +64,15 @@ test('cancelling the picker keeps the selected file', async () => {
     expect(firmware.getState()).toMatchObject({ isLoadingFile: false, file: { version: '2.4.0' } });
 });
 
+test('the previous file is not sent while its replacement is being picked', async () => {
+    const app = await launchWithFirmwareFile();
+    openSlowPicker(app);
+
+    await runUpdate(app);
+
+    expect(getFirmwareCommands(app.device)).toEqual([]);
+});
+
 test('a file that arrives after the link dropped is installed after reconnecting', async () => {
     const app = await launchConnectedStores();
     const picking = openSlowPicker(app);

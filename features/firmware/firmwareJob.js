@@ -61,9 +61,6 @@ export function getJobErrorInfo(error, stage) {
     if (stage === 'rebooting') {
         return { code: 'firmware_unconfirmed' };
     }
-    if (errorInfo.code === 'cancelled') {
-        return { code: 'firmware_cancelled' };
-    }
     if (errorInfo.code === 'device_rejected' && stage in REJECTION_CODES_BY_STAGE) {
         return { code: REJECTION_CODES_BY_STAGE[stage] };
     }
@@ -79,5 +76,8 @@ export function describeJobResult({ error, toVersion }, t) {
             message: t('firmware.done.message', { version: toVersion }),
         };
     }
-    return { type: error.code === 'firmware_cancelled' ? 'info' : 'error', ...translateError(error, t) };
+    if (error.code === 'cancelled') {
+        return { type: 'info', title: t('firmware.cancelled.title'), message: t('firmware.cancelled.message') };
+    }
+    return { type: 'error', ...translateError(error, t) };
 }

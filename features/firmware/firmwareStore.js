@@ -47,7 +47,7 @@ export function createFirmwareStore({ auth, connection, changeLog, files, create
          * needs `isVersionConfirmed`. A refusal that precedes the job is shown as a toast.
          */
         async startUpdate({ isVersionConfirmed = false } = {}) {
-            const { file } = get();
+            const file = get().isLoadingFile ? null : get().file;
             const jobId = createUuid();
             try {
                 auth.getState().assertPermission('updateFirmware');

@@ -104,7 +104,7 @@ test('Cancel during the transfer sends no finish command and restores the link p
     app.firmware.getState().cancelUpdate();
     await jest.advanceTimersByTimeAsync(10_000);
 
-    expect(getJob(app)).toMatchObject({ state: 'failed', error: { code: 'firmware_cancelled' } });
+    expect(getJob(app)).toMatchObject({ state: 'failed', error: { code: 'cancelled' } });
     expect(app.device.getCommandCount(COMMAND.FIRMWARE_FINISH)).toBe(0);
     expect(app.device.getState().isHighPriority).toBe(false);
 });

@@ -3,7 +3,7 @@ import { waitMs } from '../../utils/abort';
 import { AppError } from '../../utils/errors';
 
 // A few milliseconds of work without a JIT, which leaves the rest of a frame for rendering.
-const CRC_SLICE_LENGTH = 64 * 1024;
+const CRC_SLICE_LENGTH = 32 * 1024;
 
 async function calculateImageCrc32(image, signal) {
     let crc = 0;

@@ -5,8 +5,7 @@ import { FIRMWARE_SAMPLES } from '../../dev/sampleFirmware';
 import { COMMAND } from '../../services/protocol/commands';
 
 test('an engineer follows the drift warning and sets the clock', async ({ app, page }) => {
-    await app.signIn();
-    await app.connectDevice('CP-230377');
+    await openDeviceSection(app, 'firmware', { serial: 'CP-230377' });
     await app.openTab('home');
     await app.getText('Clock drift').click();
     await expect(page).toHaveURL('/device?section=clock');

@@ -11,6 +11,7 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import { usePermission } from '../../auth/authStore';
 import ConnectionFailure from '../../connection/components/ConnectionFailure';
+import { useConnectionStore } from '../../connection/connectionStore';
 import { describeJobResult, isJobUnconfirmed } from '../firmwareJob';
 import { useFirmwareStore } from '../firmwareStore';
 
@@ -20,10 +21,16 @@ const APPEARANCES = {
     error: { icon: TriangleAlert, tone: 'danger' },
 };
 
+/** Returns true when the job's result already says what the connection's error would. */
+function coversConnectionError(job, connectionErrorCode) {
+    return connectionErrorCode === (isJobUnconfirmed(job) ? 'connect_timeout' : job.error?.code);
+}
+
 export default function JobResult({ job }) {
     const { t } = useTranslation();
     const canUpdate = usePermission('updateFirmware');
     const dismissJob = useFirmwareStore((state) => state.dismissJob);
+    const connectionErrorCode = useConnectionStore((state) => state.error?.code);
     const { type, title, message } = describeJobResult(job, t);
     const hasOldFirmware = job.state === 'failed' && !isJobUnconfirmed(job);
     const oldFirmwareText = t('firmware.keepsOldFirmware', { version: job.fromVersion });
@@ -43,7 +50,7 @@ export default function JobResult({ job }) {
                 )}
                 {hasOldFirmware && canUpdate && <StartUpdateButton label={t('firmware.restart')} />}
             </EmptyState>
-            <ConnectionFailure />
+            {!coversConnectionError(job, connectionErrorCode) && <ConnectionFailure />}
             <JobStages job={job} />
         </>
     );
