@@ -19,8 +19,9 @@ async function launchWithLocalData() {
     return app;
 }
 
-const countItems = ({ archives, changeLog, templates, deviceHistory }) => ({
+const countItems = ({ archives, visits, changeLog, templates, deviceHistory }) => ({
     archives: archives.getState().sessions.length,
+    visits: visits.getState().visits.length,
     changes: changeLog.getState().changes.length,
     templates: templates.getState().templates.length,
     devices: deviceHistory.getState().devices.length,
@@ -30,11 +31,11 @@ afterEach(() => jest.clearAllTimers());
 
 test('Clear empties every store and deletes the shared files', async () => {
     const app = await launchWithLocalData();
-    expect(countItems(app)).toEqual({ archives: 1, changes: 1, templates: 1, devices: 1 });
+    expect(countItems(app)).toEqual({ archives: 1, visits: 1, changes: 1, templates: 1, devices: 1 });
 
     await app.localData.getState().clearAllData();
 
-    expect(countItems(app)).toEqual({ archives: 0, changes: 0, templates: 0, devices: 0 });
+    expect(countItems(app)).toEqual({ archives: 0, visits: 0, changes: 0, templates: 0, devices: 0 });
     expect(app.files.sharedFiles).toEqual([]);
     expect([...app.asyncStorage.entries.keys()].sort()).toEqual([
         'criteria',
@@ -65,7 +66,7 @@ test.each(['download', 'write', 'firmware'])('Clear is refused during a %s opera
 
     await expect(app.localData.getState().clearAllData()).rejects.toMatchObject({ code: 'operation_in_progress' });
 
-    expect(countItems(app)).toEqual({ archives: 1, changes: 1, templates: 1, devices: 1 });
+    expect(countItems(app)).toEqual({ archives: 1, visits: 1, changes: 1, templates: 1, devices: 1 });
     expect(app.connection.getState().activeOperation).toBe(name);
 });
 
@@ -85,9 +86,9 @@ test('a failed Clear still lists what stays stored, and can be repeated', async 
     app.asyncStorage.failWritesFrom(1);
 
     await expect(app.localData.getState().clearAllData()).rejects.toMatchObject({ code: 'clear_failed' });
-    expect(countItems(app)).toEqual({ archives: 1, changes: 1, templates: 1, devices: 1 });
+    expect(countItems(app)).toEqual({ archives: 1, visits: 1, changes: 1, templates: 1, devices: 1 });
 
     app.asyncStorage.restoreWrites();
     await app.localData.getState().clearAllData();
-    expect(countItems(app)).toEqual({ archives: 0, changes: 0, templates: 0, devices: 0 });
+    expect(countItems(app)).toEqual({ archives: 0, visits: 0, changes: 0, templates: 0, devices: 0 });
 });

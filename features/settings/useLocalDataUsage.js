@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Radio from 'lucide-react-native/icons/radio';
 import { useCallback, useContext, useState } from 'react';
 
@@ -9,11 +10,21 @@ import { StoresContext } from '../../hooks/useStores';
 import { calculateStoredByteCount } from '../archives/archivesStore';
 
 const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
-const measureJson = (item) => new TextEncoder().encode(JSON.stringify(item)).length;
+
+// Items are immutable, and a phone can hold thousands, so each is serialized only once.
+const byteCountsByItem = new WeakMap();
+
+function measureJson(item) {
+    if (!byteCountsByItem.has(item)) {
+        byteCountsByItem.set(item, new TextEncoder().encode(JSON.stringify(item)).length);
+    }
+    return byteCountsByItem.get(item);
+}
 
 /** By store name. `field` is the store's list of items, and `settings.localData.categories` has each title. */
 const CATEGORIES = {
     archives: { field: 'sessions', icon: Archive, measureItem: calculateStoredByteCount },
+    visits: { field: 'visits', icon: MapPin, measureItem: measureJson },
     changeLog: { field: 'changes', icon: ClipboardList, measureItem: measureJson },
     templates: { field: 'templates', icon: LayoutTemplate, measureItem: measureJson },
     deviceHistory: { field: 'devices', icon: Radio, measureItem: measureJson },

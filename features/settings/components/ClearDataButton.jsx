@@ -76,6 +76,6 @@ export default function ClearDataButton({ usage, ...buttonProps }) {
 }
 
 const styles = StyleSheet.create({
-    category: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 9 },
+    category: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 7 },
     categoryTitle: { flex: 1 },
 });
