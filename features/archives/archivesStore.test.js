@@ -12,6 +12,7 @@ import {
 } from '../../test/support/archiveHarness';
 import { createSamples, getDeviceRecords, listRecords } from '../../test/support/archiveRecords';
 import { restartStores } from '../../test/support/storeHarness';
+import { waitMs } from '../../utils/abort';
 
 let app;
 
@@ -141,6 +142,15 @@ describe('deletion', () => {
         });
 
         expect(getSessions(app)).toHaveLength(2);
+    });
+
+    test('that is still running is awaited by a download', async () => {
+        await downloadArchive(app);
+        const { multiRemove } = app.asyncStorage;
+        app.asyncStorage.multiRemove = (keys) => waitMs(1000).then(() => multiRemove(keys));
+        app.archives.getState().deleteSession(getSessions(app)[0].id);
+
+        expect(await downloadArchive(app)).toMatchObject({ newCount: 1500 });
     });
 
     test('of all local data includes orphaned chunks', async () => {

@@ -184,6 +184,14 @@ describe('a running download', () => {
     });
 });
 
+test('a download sends nothing while another operation is active', async () => {
+    app = await launchWithArchive(20);
+    app.connection.getState().runOperation('write', () => new Promise(() => undefined));
+
+    expect(await downloadArchive(app)).toMatchObject({ error: { code: 'operation_in_progress' } });
+    expect(app.device.getCommandCount(COMMAND.ARCHIVE_COUNT)).toBe(0);
+});
+
 test('a download without a connection resolves with an error', async () => {
     app = await launchTestStores();
 

@@ -1,11 +1,12 @@
 import { NOT_MEASURED } from './recordColumns';
 import { getProtectionStatus } from '../protection/assessment';
+import { CRITERION_RULE } from '../protection/criteriaForm';
 
 /** @typedef {{ firstMv: number, counts: number[] }} OffHistogram The record count of each millivolt from `firstMv`. */
 
-// Criteria lie in [-3000, 0] mV, so one bin on each side assesses all potentials beyond that range exactly.
-const MIN_BIN_MV = -3001;
-const MAX_BIN_MV = 1;
+// No criterion lies outside its input range, so one bin on each side assesses all potentials beyond it exactly.
+const MIN_BIN_MV = CRITERION_RULE.min - 1;
+const MAX_BIN_MV = CRITERION_RULE.max + 1;
 
 /** @type {OffHistogram} */
 export const EMPTY_HISTOGRAM = { firstMv: 0, counts: [] };

@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { subYears } from 'date-fns/subYears';
+import { subMonths } from 'date-fns/subMonths';
 
 /** Says which records a download transfers. `sinceTs` is the newest stored record's time, or null without one. */
 export function describeDownloadScope(sinceTs, { nowMs, t, formatters }) {
@@ -10,7 +10,7 @@ export function describeDownloadScope(sinceTs, { nowMs, t, formatters }) {
     return t('archives.download.recordsSince', { date });
 }
 
-/** Formats a session's date range, with years unless it lies in the twelve months up to its download. */
+/** Formats a session's date range, with years unless it lies in the six months up to its download. */
 export function formatDateRange({ fromTs, toTs, downloadedAt }, { formatDate, formatDayMonth }) {
     const formatLimit = isRecent(fromTs, downloadedAt) && isRecent(toTs, downloadedAt) ? formatDayMonth : formatDate;
     const limits = isSameDay(fromTs, toTs) ? [fromTs] : [fromTs, toTs];
@@ -18,7 +18,7 @@ export function formatDateRange({ fromTs, toTs, downloadedAt }, { formatDate, fo
 }
 
 function isRecent(timeMs, referenceMs) {
-    return timeMs > subYears(referenceMs, 1) && (timeMs <= referenceMs || isSameDay(timeMs, referenceMs));
+    return timeMs > subMonths(referenceMs, 6) && (timeMs <= referenceMs || isSameDay(timeMs, referenceMs));
 }
 
 /** Returns the values for a plural text whose `countText` is a formatted number. */

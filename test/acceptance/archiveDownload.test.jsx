@@ -119,6 +119,15 @@ test('a second download reads "Up to date"', async () => {
     expect(getDownloadCard().getByText('Up to date')).toBeOnTheScreen();
 });
 
+test('the result opens the downloaded session', async () => {
+    await openArchives(20);
+    await downloadArchive();
+
+    await pressButton('Open archive');
+
+    expect(screen.getByRole('heading', { name: 'Gebze KM 42' })).toBeOnTheScreen();
+});
+
 test('a session is deleted only after confirmation', async () => {
     await openArchives(20);
     await downloadArchive();

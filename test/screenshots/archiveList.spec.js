@@ -1,5 +1,7 @@
 import { expect, test } from './fixtures';
+import { COMMAND, STATUS } from '../../services/protocol/commands';
 import { HEALTHY_SERIAL } from '../e2e/support/appDriver';
+import { openDeviceSection } from '../e2e/support/deviceTab';
 
 const UNDER_PROTECTED_SERIAL = 'CP-230377';
 const LARGE_ARCHIVE_SERIAL = 'CP-231208';
@@ -48,6 +50,21 @@ test('download results', async ({ app, captureState }) => {
     await captureState('archives-download-failed');
 });
 
+test('a busy device', async ({ app, captureState }) => {
+    const holdCommand = (command) =>
+        app.callDevice(HEALTHY_SERIAL, 'forceStatus', STATUS.BUSY, { command, count: 1000 });
+    await openDeviceSection(app, 'clock');
+    await holdCommand(COMMAND.CLOCK_SET);
+    await app.pressButton(app.t('clock.set'));
+    await app.openTab('archives');
+    await captureState('archives-other-operation');
+
+    await app.callDevice(HEALTHY_SERIAL, 'clearFaults');
+    await holdCommand(COMMAND.ARCHIVE_COUNT);
+    await app.pressButton(app.t('archives.download.start'));
+    await captureState('archives-counting');
+});
+
 test('list, progress and deletion', async ({ app, page, captureState }) => {
     await page.clock.setSystemTime(Date.now() - DAY_MS);
     await app.signIn();
@@ -69,6 +86,7 @@ test('list, progress and deletion', async ({ app, page, captureState }) => {
     await openDeleteSheet(page, 'Gebze KM 42');
     await captureState('archives-delete-unavailable');
     await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toBeHidden();
     await app.pressButton(app.t('archives.download.cancelLabel'));
     await app.callDevice(LARGE_ARCHIVE_SERIAL, 'powerOn');
     await expect(app.getText(app.t('archives.download.remainingRecords'))).toBeVisible();
