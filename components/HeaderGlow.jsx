@@ -12,18 +12,18 @@ export default function HeaderGlow() {
     const gradientId = useId();
 
     return (
-        <Svg aria-hidden width={RADIUS_X * 2} height={RADIUS_Y} style={styles.glow}>
+        <Svg aria-hidden width="100%" height={RADIUS_Y} style={styles.glow}>
             <Defs>
                 <RadialGradient id={gradientId}>
                     <Stop offset={0} stopColor={colors.brand} stopOpacity={glowOpacity} />
                     <Stop offset={1} stopColor={colors.brand} stopOpacity={0} />
                 </RadialGradient>
             </Defs>
-            <Ellipse cx={RADIUS_X} cy={0} rx={RADIUS_X} ry={RADIUS_Y} fill={`url(#${gradientId})`} />
+            <Ellipse cx="50%" cy={0} rx={RADIUS_X} ry={RADIUS_Y} fill={`url(#${gradientId})`} />
         </Svg>
     );
 }
 
 const styles = StyleSheet.create({
-    glow: { position: 'absolute', top: 0, left: '50%', marginLeft: -RADIUS_X, pointerEvents: 'none' },
+    glow: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
 });

@@ -18,5 +18,5 @@ export default function ScreenBackground({ children }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-    screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+    screen: { flex: 1, backgroundColor: colors.background },
 }));

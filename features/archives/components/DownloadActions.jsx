@@ -1,25 +1,18 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import { selectIsConnecting, useConnectionStore } from '../../connection/connectionStore';
-import { useScanStore } from '../../connection/scanStore';
+import { useFindDevice } from '../../connection/useFindDevice';
 import { useDownloadStore } from '../downloadStore';
 
 export default function DownloadActions({ result, onOpenSession }) {
     const { t } = useTranslation();
-    const router = useRouter();
     const connection = useConnectionStore();
-    const startScan = useScanStore((state) => state.startScan);
+    const findDevice = useFindDevice();
     const startDownload = useDownloadStore((state) => state.startDownload);
     const canOpenSession = result?.outcome === 'complete' && result.sessionId !== null;
     const variant = canOpenSession ? 'secondary' : 'primary';
-
-    function findDevice() {
-        router.navigate('/');
-        startScan();
-    }
 
     return (
         <ButtonRow>

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import { useTranslation } from 'react-i18next';
 
@@ -6,19 +5,13 @@ import ConnectionFailure from './ConnectionFailure';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import { selectIsConnecting, useConnectionStore } from '../connectionStore';
-import { useScanStore } from '../scanStore';
+import { useFindDevice } from '../useFindDevice';
 
 /** The body of a screen that needs a device and has none. `message` says what a connection would show. */
 export default function NotConnectedState({ message }) {
     const { t } = useTranslation();
-    const router = useRouter();
     const connection = useConnectionStore();
-    const startScan = useScanStore((state) => state.startScan);
-
-    function findDevice() {
-        router.navigate('/');
-        startScan();
-    }
+    const findDevice = useFindDevice();
 
     if (selectIsConnecting(connection)) {
         return (
