@@ -77,7 +77,14 @@ export function countDownloadedRecords({ archiveRanges }) {
     return archiveRanges.reduce((sum, { startIndex, endIndex }) => sum + endIndex - startIndex, 0);
 }
 
-/** Returns the visits that one day's report holds. */
-export function filterDayVisits(visits, { day, userId }) {
-    return visits.filter((visit) => visit.day === day && visit.userId === userId);
+/** Returns a map from each local day to the visits that the user's report of that day holds. */
+export function groupUserVisitsByDay(visits, userId) {
+    const visitsByDay = new Map();
+    for (const visit of visits.filter((candidate) => candidate.userId === userId)) {
+        if (!visitsByDay.has(visit.day)) {
+            visitsByDay.set(visit.day, []);
+        }
+        visitsByDay.get(visit.day).push(visit);
+    }
+    return visitsByDay;
 }

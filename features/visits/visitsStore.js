@@ -1,3 +1,4 @@
+import { indexAssessedVisits } from './sites';
 import { createVisit, getLocalDay } from './visit';
 import { createVisitRecorder } from './visitRecorder';
 import { createVisitRepository } from './visitRepository';
@@ -6,6 +7,11 @@ import { getErrorInfo } from '../../utils/errors';
 import { createSelectorStore } from '../../utils/store';
 
 export const useVisitsStore = createStoreHook('visits');
+
+/** Returns the device's newest visit that has a reading, by any user. */
+export function useAssessedVisit(deviceSerial) {
+    return useVisitsStore((state) => indexAssessedVisits(state.visits).get(deviceSerial));
+}
 
 const sortNewestFirst = (visits) => visits.sort((first, second) => second.startedAt - first.startedAt);
 

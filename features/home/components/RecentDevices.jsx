@@ -1,20 +1,18 @@
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import ListGroup from '../../../components/ListGroup';
-import ListRow from '../../../components/ListRow';
 import SectionHeader from '../../../components/SectionHeader';
 import { useNowMs } from '../../../hooks/useNowMs';
-import { getDeviceTitle, useDeviceHistoryStore } from '../../connection/deviceHistoryStore';
-import { useOpenDevice } from '../../connection/useOpenDevice';
-import { useFormatters } from '../../preferences/useFormatters';
+import { useDeviceHistoryStore } from '../../connection/deviceHistoryStore';
+import SiteRow from '../../visits/components/SiteRow';
 
 const MAX_ROW_COUNT = 5;
 
 export default function RecentDevices() {
     const { t } = useTranslation();
-    const { formatRelativeDay, formatTime } = useFormatters();
+    const router = useRouter();
     const nowMs = useNowMs();
-    const openDevice = useOpenDevice();
     const devices = useDeviceHistoryStore((state) => state.devices);
 
     if (devices.length === 0) {
@@ -22,15 +20,14 @@ export default function RecentDevices() {
     }
     return (
         <>
-            <SectionHeader title={t('home.recent')} />
+            <SectionHeader
+                title={t('home.recent')}
+                actionLabel={t('visits.sites.seeAll')}
+                onActionPress={() => router.navigate('/sites')}
+            />
             <ListGroup testID="recent-devices">
                 {devices.slice(0, MAX_ROW_COUNT).map((device) => (
-                    <ListRow
-                        key={device.serial}
-                        title={getDeviceTitle(device)}
-                        subtitle={`${device.serial} · ${formatRelativeDay(device.lastSeenAt, nowMs)} ${formatTime(device.lastSeenAt)}`}
-                        onPress={() => openDevice(device)}
-                    />
+                    <SiteRow key={device.serial} device={device} nowMs={nowMs} />
                 ))}
             </ListGroup>
         </>

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import ListGroup from '../../../components/ListGroup';
+import ThemedText from '../../../components/ThemedText';
+import { useFormatters } from '../../preferences/useFormatters';
+import { describeReadings } from '../visitText';
+
+/** The first and the last reading of a visit that has one, side by side. */
+export default function ReadingsTable({ visit }) {
+    const { t } = useTranslation();
+    const formatters = useFormatters();
+    const columns = [
+        { title: t('visits.asFound'), reading: visit.firstReading },
+        { title: t('visits.asLeft'), reading: visit.lastReading },
+    ];
+
+    return (
+        <ListGroup>
+            <View accessible style={styles.row}>
+                <View style={styles.label} />
+                {columns.map(({ title, reading }) => (
+                    <View key={title} style={styles.value}>
+                        <ThemedText variant="caption" align="right">
+                            {title}
+                        </ThemedText>
+                        <ThemedText variant="small" tone="textSecondary" align="right">
+                            {formatters.formatTime(reading.receivedAtMs)}
+                        </ThemedText>
+                    </View>
+                ))}
+            </View>
+            {describeReadings(visit, { t, formatters }).map(({ key, label, unit, texts }) => (
+                <View
+                    key={key}
+                    accessible
+                    role="group"
+                    aria-label={[label, ...columns.map(({ title }, index) => `${title} ${texts[index]} ${unit}`)].join(
+                        ', ',
+                    )}
+                    style={styles.row}
+                >
+                    <ThemedText variant="caption" tone="textSecondary" style={styles.label}>
+                        {`${label}\u00A0(${unit})`}
+                    </ThemedText>
+                    {columns.map(({ title }, index) => (
+                        <ThemedText key={title} variant="number" align="right" style={styles.value}>
+                            {texts[index]}
+                        </ThemedText>
+                    ))}
+                </View>
+            ))}
+        </ListGroup>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 9 },
+    label: { flex: 3 },
+    value: { flex: 2 },
+});
