@@ -3,6 +3,7 @@ import { COMMAND, STATUS } from '../../services/protocol/commands';
 import { HEALTHY_SERIAL } from '../e2e/support/appDriver';
 
 const HIGH_AC_SERIAL = 'CP-240093';
+const LARGE_ARCHIVE_SERIAL = 'CP-231208';
 const EVERY_POLL = { command: COMMAND.LIVE_READING, count: Infinity };
 
 const test = screenshotTest.extend({
@@ -65,6 +66,17 @@ test('connection states', async ({ app, page, captureState }) => {
     await fillChart(app, page, 35_000);
     await expectText(app, 'errors.connect_timeout.title');
     await captureState('live-failed');
+});
+
+test('during a download', async ({ app, captureState }) => {
+    await app.signIn();
+    await app.connectDevice(LARGE_ARCHIVE_SERIAL);
+    await expectText(app, 'protection.status.protected');
+    await app.openTab('archives');
+    await app.pressButton(app.t('archives.download.start'));
+    await app.openTab('live');
+    await expectText(app, 'live.status.operation');
+    await captureState('live-during-download');
 });
 
 test('shock hazard in volts', async ({ app, page, captureState }) => {

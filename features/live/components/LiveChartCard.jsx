@@ -94,7 +94,7 @@ export default function LiveChartCard({ points, endMs }) {
 }
 
 const styles = StyleSheet.create({
-    card: { flexGrow: 1, maxHeight: 440, gap: 10, paddingTop: 14, paddingBottom: 10 },
+    card: { flexGrow: 1, gap: 10, paddingTop: 14, paddingBottom: 10 },
     header: { flexDirection: 'row', alignItems: 'center' },
     cursorHeader: { paddingRight: 28 },
     title: { flex: 1 },

@@ -27,7 +27,7 @@ const EMPTY_READING = {
 
 /** `ageText` is the age of a stale reading, and otherwise null. */
 export default function LiveDashboard({ liveState, ageText }) {
-    const { gap } = useLiveLayout();
+    const { gap, isNarrow } = useLiveLayout();
     const { isStale, points, nowMs } = liveState;
     const reading = liveState.reading ?? EMPTY_READING;
     const assessment = assessReading(reading, useCriteria());
@@ -53,9 +53,9 @@ export default function LiveDashboard({ liveState, ageText }) {
                     <ProtectionHint key={hint} hint={hint} isStale={isStale} />
                 ))}
                 <LiveChartCard points={points} endMs={nowMs} />
-                <View style={[styles.row, { gap }]}>
+                <View style={[styles.row, { gap }, isNarrow && styles.wrappingRow]}>
                     <SecondaryValues {...valueProps} />
-                    <View style={styles.column}>
+                    <View style={[styles.row, isNarrow ? styles.fullWidthColumn : styles.column]}>
                         <AcVoltageCard {...valueProps} />
                     </View>
                 </View>
@@ -68,5 +68,7 @@ const styles = StyleSheet.create({
     hazard: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap },
     content: { flexGrow: 1 },
     row: { flexDirection: 'row' },
+    wrappingRow: { flexWrap: 'wrap' },
     column: { flex: 1 },
+    fullWidthColumn: { width: '100%' },
 });

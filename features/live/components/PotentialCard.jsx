@@ -16,7 +16,7 @@ export default function PotentialCard(props) {
     const { quantity, reading, ageText } = props;
     const { t } = useTranslation();
     const { formatPotential, potentialUnit } = useFormatters();
-    const { potentialFontSize, canFitFullLimits } = useLiveLayout();
+    const { potentialFontSize, canFitFullLimits, isNarrow } = useLiveLayout();
     const config = useDeviceConfigStore((state) => state.config);
     // Potentials are normally negative, so an unsigned one is easily misread as negative.
     const positiveSign = reading[quantity] > 0 ? '+' : '';
@@ -34,7 +34,7 @@ export default function PotentialCard(props) {
             unit={potentialUnit}
             valueStyle={[TEXT_VARIANTS.reading, { fontSize: potentialFontSize }]}
             limitsText={config && formatLimits()}
-            alarmLabel={t('live.outOfLimits')}
+            alarmLabel={isNarrow ? t('live.alarm') : t('live.outOfLimits')}
             staleBadge={ageText && <Badge icon={Clock} tone="textSecondary" label={t('live.age', { age: ageText })} />}
         />
     );
