@@ -8,18 +8,12 @@ import { useCallback, useContext, useState } from 'react';
 
 import { StoresContext } from '../../hooks/useStores';
 import { calculateStoredByteCount } from '../archives/archivesStore';
+import { memoizeByReference } from '../archives/session/memoizeByReference';
 
 const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
 
 // Items are immutable, and a phone can hold thousands, so each is serialized only once.
-const byteCountsByItem = new WeakMap();
-
-function measureJson(item) {
-    if (!byteCountsByItem.has(item)) {
-        byteCountsByItem.set(item, new TextEncoder().encode(JSON.stringify(item)).length);
-    }
-    return byteCountsByItem.get(item);
-}
+const measureJson = memoizeByReference((item) => new TextEncoder().encode(JSON.stringify(item)).length);
 
 /** By store name. `field` is the store's list of items, and `settings.localData.categories` has each title. */
 const CATEGORIES = {

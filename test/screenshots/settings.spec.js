@@ -95,10 +95,13 @@ test('change password', async ({ app, page, captureState }) => {
     await expect(app.getText(app.t('errors.wrong_password.message'))).toBeVisible();
     await captureState('settings-password-wrong');
 
-    await page.route(PASSWORD_URL, async (route) => {
-        await captureState('settings-password-in-progress');
-        await route.abort();
-    });
+    // A route that is never fulfilled stalls the request.
+    await page.route(PASSWORD_URL, () => undefined);
+    await submitPasswords({});
+    await captureState('settings-password-in-progress');
+    await expect(app.getText(app.t('errors.request_timeout.title'))).toBeVisible();
+
+    await page.route(PASSWORD_URL, (route) => route.abort());
     await submitPasswords({});
     await expect(app.getText(app.t('errors.server_unreachable.title'))).toBeVisible();
     await captureState('settings-password-offline');

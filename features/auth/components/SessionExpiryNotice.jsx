@@ -51,7 +51,7 @@ export default function SessionExpiryNotice() {
     }
 
     const { dayCount, isRenewable } = warning;
-    const deadline = formatDateTime(session.expiresAt);
+    const deadline = formatDateTime(session.expiresAt).replaceAll(' ', '\u00A0');
     const noticeProps = {
         icon: CalendarClock,
         tone: 'warning',
