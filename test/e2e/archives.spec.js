@@ -68,7 +68,8 @@ test("a downloaded, sorted and filtered archive exports the device's records", a
     expect(rows.map(parseRecord)).toEqual(expectedRecords);
 });
 
-test('the table scrolls to the oldest record', async ({ app, page }) => {
+test('the table scrolls to the oldest record, and a filter returns it to the top', async ({ app, page }) => {
+    const newestLabel = await page.getByTestId('record-row').first().getAttribute('aria-label');
     await app.pressButton('Time, sorted descending');
     const oldestLabel = await page.getByTestId('record-row').first().getAttribute('aria-label');
     await app.pressButton('Time, sorted ascending');
@@ -78,6 +79,9 @@ test('the table scrolls to the oldest record', async ({ app, page }) => {
         await page.mouse.wheel(0, 50_000);
         await expect(page.getByLabel(oldestLabel)).toBeInViewport({ timeout: 300 });
     }).toPass({ intervals: [0], timeout: 30_000 });
+
+    await app.getControl('radio', app.t('archiveSession.filter.week')).click();
+    await expect(page.getByLabel(newestLabel)).toBeInViewport();
 });
 
 test('a pinch zooms the charts, and a two-finger drag moves them', async ({ app, page }) => {

@@ -19,7 +19,19 @@ function sortByKeys(rows, keys) {
     return sortedRows;
 }
 
+function isStrictlyIncreasing(values) {
+    const { length } = values;
+    let row = 1;
+    while (row < length && values[row] > values[row - 1]) {
+        row += 1;
+    }
+    return row >= length;
+}
+
 function sortByTime(rows, unixSeconds, sign) {
+    if (isStrictlyIncreasing(unixSeconds)) {
+        return sign > 0 ? rows : rows.reverse();
+    }
     const { length } = rows;
     const lowKeys = new Uint16Array(length);
     const highKeys = new Uint16Array(length);

@@ -57,18 +57,23 @@ function createExcursion(columns, { status, startRow, endRow }) {
     };
 }
 
-/**
- * `notMeasured` is a share of all records, and the others of the measured ones; null when there are none. Failing
- * shares are rounded up, so that one record never reads 0.
- */
+/** Rounds to 0.1, but only no record reads 0 and only all records read 100. Null when `baseCount` is 0. */
+function calculatePercent(count, baseCount) {
+    if (baseCount === 0) {
+        return null;
+    }
+    const percent = Math.round((count * 1000) / baseCount) / 10;
+    return count > 0 && count < baseCount ? Math.min(Math.max(percent, 0.1), 99.9) : percent;
+}
+
+/** `notMeasured` is a share of all records, and the others are shares of the measured ones. */
 function calculatePercents(recordCounts, totalCount) {
     const measuredCount = totalCount - recordCounts.notMeasured;
-    const roundPercentUp = (count, baseCount) => (baseCount === 0 ? null : Math.ceil((count * 1000) / baseCount) / 10);
     return {
         protected: calculateProtectedPercent(recordCounts),
-        underProtected: roundPercentUp(recordCounts.underProtected, measuredCount),
-        overProtected: roundPercentUp(recordCounts.overProtected, measuredCount),
-        notMeasured: roundPercentUp(recordCounts.notMeasured, totalCount),
+        underProtected: calculatePercent(recordCounts.underProtected, measuredCount),
+        overProtected: calculatePercent(recordCounts.overProtected, measuredCount),
+        notMeasured: calculatePercent(recordCounts.notMeasured, totalCount),
     };
 }
 

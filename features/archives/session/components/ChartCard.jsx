@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -77,9 +77,9 @@ function ChartReadout({ title, keys, point }) {
 }
 
 /** The chart of the quantities `keys`, under their values at `readoutPoint`. Without `series` they are the potentials. */
-export default function ChartCard(props) {
-    const { columns, keys, series, viewport, statistics, readoutPoint, hasCursor } = props;
-    const { onCursorChange, onViewportChange } = props;
+function ChartCard({ chart, chartState, onCursorChange, onViewportChange }) {
+    const { columns, viewport, statistics, readoutPoint, hasCursor } = chartState;
+    const { keys, series, minValueSpan } = chart;
     const { t } = useTranslation();
     const formatters = useFormatters();
     const isCompact = useIsCompactLayout();
@@ -110,7 +110,7 @@ export default function ChartCard(props) {
                     {...chartProps}
                     series={series}
                     height={100}
-                    minValueSpan={1}
+                    minValueSpan={minValueSpan}
                     formatValue={(value) => formatters.formatDecimal(value, 1)}
                 />
             ) : (
@@ -120,8 +120,10 @@ export default function ChartCard(props) {
     );
 }
 
+export default memo(ChartCard);
+
 const styles = StyleSheet.create({
-    card: { gap: SPACING.gap, paddingVertical: SPACING.gap },
+    card: { gap: SPACING.cardPadding, paddingVertical: SPACING.gap },
     readout: { flexDirection: 'row', alignItems: 'center', gap: 8 },
     titleBlock: { flex: 1 },
     labelledValue: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: 6 },

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import ChartCard from './ChartCard';
@@ -16,8 +16,20 @@ import { getChartBounds, getExcursionRange, getSpanMs, transformViewport } from 
 // The first chart takes its series and scale from PotentialChart.
 const CHARTS = [
     { keys: ['onMv', 'offMv'], statisticKeys: ['offMv', 'onMv'] },
-    ...['outV', 'outA', 'acV'].map((key) => ({ keys: [key], statisticKeys: [key], series: [{ key, tone: 'accent' }] })),
+    { keys: ['outV'], series: [{ key: 'outV', tone: 'accent' }], minValueSpan: 4 },
+    { keys: ['outA'], series: [{ key: 'outA', tone: 'accent' }], minValueSpan: 2 },
+    { keys: ['acV'], series: [{ key: 'acV', tone: 'accent' }], minValueSpan: 6 },
 ];
+
+/** Returns the record at `cursorMs` or, when that is null, the newest visible one; null when none is visible. */
+function getReadoutPoint(timeline, viewport, cursorMs) {
+    const { startRow, endRow } = findRowRange(timeline, viewport);
+    if (startRow === endRow) {
+        return null;
+    }
+    const record = getRecord(timeline, cursorMs === null ? endRow - 1 : findRowAtTime(timeline, cursorMs));
+    return { ...record, timeMs: record.unixSeconds * 1000 };
+}
 
 /** Four charts with one viewport and one cursor. They open on `initialExcursion` when it is given. */
 export default function ChartView({ columns, initialExcursion }) {
@@ -31,8 +43,19 @@ export default function ChartView({ columns, initialExcursion }) {
     );
     const [cursorMs, setCursorMs] = useState(initialExcursion?.worstAtMs ?? null);
     const viewport = zoomedRange ?? bounds;
-    const visibleRows = useMemo(() => findRowRange(timeline, viewport), [timeline, viewport]);
-    const statistics = useMemo(() => calculateStatistics(timeline, visibleRows), [timeline, visibleRows]);
+    const statistics = useMemo(
+        () => calculateStatistics(timeline, findRowRange(timeline, viewport)),
+        [timeline, viewport],
+    );
+    const hasCursor = cursorMs !== null && cursorMs >= viewport.startMs && cursorMs <= viewport.endMs;
+    const chartState = useMemo(() => {
+        const readoutPoint = getReadoutPoint(timeline, viewport, hasCursor ? cursorMs : null);
+        return { columns, viewport, statistics, hasCursor, readoutPoint };
+    }, [columns, timeline, viewport, statistics, hasCursor, cursorMs]);
+
+    // The touched chart follows a gesture at once. React renders the others when it has time.
+    const [touchedChart, setTouchedChart] = useState(CHARTS[0]);
+    const deferredChartState = useDeferredValue(chartState);
 
     const changeViewport = useCallback(
         (change) =>
@@ -44,14 +67,6 @@ export default function ChartView({ columns, initialExcursion }) {
         [bounds],
     );
 
-    // Without a cursor in view, the cards show the newest visible record.
-    const hasCursor = cursorMs !== null && cursorMs >= viewport.startMs && cursorMs <= viewport.endMs;
-    const readoutRow = hasCursor ? findRowAtTime(timeline, cursorMs) : visibleRows.endRow - 1;
-    const readoutPoint =
-        visibleRows.endRow > visibleRows.startRow
-            ? { ...getRecord(timeline, readoutRow), timeMs: timeline.unixSeconds[readoutRow] * 1000 }
-            : null;
-
     return (
         <ScrollView stickyHeaderIndices={isCompact ? undefined : [0]} contentContainerStyle={contentStyle}>
             <View style={styles.controls}>
@@ -62,15 +77,16 @@ export default function ChartView({ columns, initialExcursion }) {
                     onChange={changeViewport}
                 />
             </View>
-            {CHARTS.map(({ keys, statisticKeys, series }) => (
-                <View key={keys[0]} style={styles.section}>
+            {CHARTS.map((chart) => (
+                <View key={chart.keys[0]} onTouchStart={() => setTouchedChart(chart)} style={styles.section}>
                     <ChartCard
-                        {...{ columns, keys, series, viewport, statistics, readoutPoint, hasCursor }}
+                        chart={chart}
+                        chartState={chart === touchedChart ? chartState : deferredChartState}
                         onCursorChange={setCursorMs}
                         onViewportChange={changeViewport}
                     />
-                    {statisticKeys.map((key) => (
-                        <StatisticTiles key={key} quantityKey={key} statistics={statistics[key]} />
+                    {(chart.statisticKeys ?? chart.keys).map((key) => (
+                        <StatisticTiles key={key} quantityKey={key} statistics={deferredChartState.statistics[key]} />
                     ))}
                 </View>
             ))}

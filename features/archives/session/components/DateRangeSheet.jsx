@@ -11,6 +11,7 @@ import ThemedIcon from '../../../../components/ThemedIcon';
 import ThemedText from '../../../../components/ThemedText';
 import { RADIUS, SPACING } from '../../../../constants/layout';
 import { useAdapters } from '../../../../hooks/useAdapters';
+import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { useTheme } from '../../../../hooks/useTheme';
 import { useFormatters } from '../../../preferences/useFormatters';
 import { getDayRange } from '../filterRecords';
@@ -28,6 +29,7 @@ export default function DateRangeSheet({ isOpen, limits, initialRange, onApply, 
     const { colors, colorScheme } = useTheme();
     const { formatDate, language } = useFormatters();
     const { DatePicker } = useAdapters();
+    const isCompact = useIsCompactLayout();
     const [wasOpen, setWasOpen] = useState(isOpen);
     const [range, setRange] = useState(initialRange);
     const [editedLimitName, setEditedLimitName] = useState(null);
@@ -74,7 +76,7 @@ export default function DateRangeSheet({ isOpen, limits, initialRange, onApply, 
                             </ThemedText>
                             <ThemedText variant="rowTitle">{formatDate(range[limitName])}</ThemedText>
                         </View>
-                        <ThemedIcon icon={Calendar} tone="accent" size={18} />
+                        {!isCompact && <ThemedIcon icon={Calendar} tone="accent" size={18} />}
                     </Card>
                 ))}
             </View>

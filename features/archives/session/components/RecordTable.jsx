@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import RecordRow from './RecordRow';
@@ -16,7 +16,7 @@ import { calculateStatistics } from '../statistics';
 import { getTableLayout } from '../tableLayout';
 
 // FlashList computes a layout for every item of `data`, visible or not, so it receives the rows in batches.
-const BATCH_ROW_COUNT = 2000;
+const BATCH_ROW_COUNT = 1000;
 
 // Within this span of today, a day and a month identify a date.
 const MAX_SPAN_WITHOUT_YEAR_MS = 360 * 86_400_000;
@@ -42,14 +42,20 @@ function useTableLayout({ fromTs, toTs }, allColumns) {
     }, [allColumns, formatters, hasYear, width, fontScale]);
 }
 
-function RecordList({ columns, sort, layout }) {
+function RecordList({ columns, range, sort, layout }) {
     const { contentBottom } = useTabBarInsets();
     const [rowLimit, setRowLimit] = useState(BATCH_ROW_COUNT);
     const sortedRows = useMemo(() => sortRows(columns, sort), [columns, sort]);
     const rows = useMemo(() => Array.from(sortedRows.subarray(0, rowLimit)), [sortedRows, rowLimit]);
+    const listRef = useRef(null);
+
+    useEffect(() => {
+        listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }, [range, sort]);
 
     return (
         <FlashList
+            ref={listRef}
             data={rows}
             renderItem={({ item }) => <RecordRow columns={columns} row={item} layout={layout} />}
             onEndReached={() => setRowLimit(rows.length + BATCH_ROW_COUNT)}
@@ -60,8 +66,8 @@ function RecordList({ columns, sort, layout }) {
     );
 }
 
-/** `columns` are the filtered records of `allColumns`. */
-export default function RecordTable({ session, allColumns, columns, sort, onSortChange }) {
+/** `columns` are the records of `allColumns` within `range`. */
+export default function RecordTable({ session, allColumns, columns, range, sort, onSortChange }) {
     const styles = useStyles();
     const layout = useTableLayout(session, allColumns);
 
@@ -69,7 +75,7 @@ export default function RecordTable({ session, allColumns, columns, sort, onSort
         <ScrollView horizontal bounces={false} persistentScrollbar style={styles.table}>
             <View style={{ width: layout.width }}>
                 <TableHeader layout={layout} sort={sort} onSortChange={onSortChange} />
-                <RecordList key={`${sort.key} ${sort.direction}`} columns={columns} sort={sort} layout={layout} />
+                <RecordList columns={columns} range={range} sort={sort} layout={layout} />
             </View>
         </ScrollView>
     );

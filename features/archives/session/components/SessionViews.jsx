@@ -62,7 +62,7 @@ export default function SessionViews({ session, allColumns }) {
             }
         >
             {visibleViewName === 'table' && (
-                <RecordTable key={rangeKey} {...{ session, allColumns, columns, sort }} onSortChange={setSort} />
+                <RecordTable {...{ session, allColumns, columns, range, sort }} onSortChange={setSort} />
             )}
             {visibleViewName === 'chart' && (
                 <ChartView key={rangeKey} columns={columns} initialExcursion={view.excursion} />

@@ -10,6 +10,7 @@ import StatisticsTable from './StatisticsTable';
 import ListRow from '../../../../components/ListRow';
 import ScrollContent from '../../../../components/ScrollContent';
 import SectionHeader from '../../../../components/SectionHeader';
+import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { useFormatters } from '../../../preferences/useFormatters';
 import { useCriteria } from '../../../protection/criteriaStore';
 import { STATUS_APPEARANCE } from '../../../protection/statusAppearance';
@@ -20,15 +21,14 @@ const DISCONTINUITY_ICONS = { gap: CalendarOff, clockJump: ClockAlert };
 export default function SummaryView({ session, columns, onExcursionPress }) {
     const { t } = useTranslation();
     const { formatDateTime, formatDuration, formatPotentialWithUnit } = useFormatters();
+    const isCompact = useIsCompactLayout();
     const criteria = useCriteria();
     const summary = useMemo(() => summarizeRecords(columns, criteria), [columns, criteria]);
 
     function renderExcursion(excursion) {
         const { status, row, startMs, durationS, worstMv } = excursion;
-        const details = t('archiveSession.summary.excursionDetails', {
-            duration: formatDuration(durationS),
-            worst: formatPotentialWithUnit(worstMv),
-        });
+        const worstText = t('archiveSession.summary.worstValue', { value: formatPotentialWithUnit(worstMv) });
+        const details = [formatDuration(durationS), worstText].join(isCompact ? '\n' : ' · ');
         return (
             <ListRow
                 key={row}
