@@ -13,7 +13,7 @@ export function createOperationSlice(set, get, { keepAwake, crashReporter }) {
     let controller = null;
 
     return {
-        /** @type {'download' | 'write' | 'firmware' | null} */
+        /** @type {'download' | 'write' | 'firmware' | 'clear' | null} */
         activeOperation: null,
 
         assertNoActiveOperation() {
