@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { advanceTimeMs, openTab, pressButton, renderConnectedApp } from '../support/appHarness';
+import { advanceTimeMs, applyExternalChange, openTab, pressButton, renderConnectedApp } from '../support/appHarness';
 
 const DRIFTING_DEVICE = { serial: 'CP-230377', clockOffsetS: -300, config: { siteName: 'Korfez KM 18' } };
 
@@ -44,4 +45,15 @@ test('a technician sees the drift and why the clock cannot be set', async () => 
     expect(getDriftS()).toBe(-300);
     expect(screen.getByText('Only engineers can set the clock')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Set to phone time' })).toBeNull();
+});
+
+test('the warning returns to the one Device screen from a change log that was left open', async () => {
+    await openClockFromWarning('engineer');
+    await applyExternalChange(() => router.push('/device/change-log'));
+    await openTab('Home');
+
+    await pressButton(/Clock drift/);
+
+    expect(getDriftS()).toBe(-300);
+    expect(screen.getAllByLabelText('Device section', { includeHiddenElements: true })).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
 
@@ -11,10 +11,15 @@ import { useClockStore } from '../clockStore';
 /** Warns about the connected device's excessive drift, and opens the Clock screen. */
 export default function ClockDriftNotice() {
     const { t } = useTranslation();
-    const router = useRouter();
+    const navigation = useNavigation();
     const { formatDuration } = useFormatters();
     const isConnected = useConnectionStore((state) => state.client !== null);
     const measurement = useClockStore((state) => state.measurement);
+
+    // `router.navigate` would push a second Device screen onto a change log that was left open; `pop` closes it.
+    function openClock() {
+        navigation.navigate('device', { screen: 'index', params: { section: 'clock' }, pop: true });
+    }
 
     if (!isConnected || !measurement || classifyDrift(measurement.driftS) !== 'excessive') {
         return null;
@@ -25,7 +30,7 @@ export default function ClockDriftNotice() {
             tone="warning"
             title={t('clock.driftWarning')}
             message={describeDrift(measurement.driftS, { t, formatDuration })}
-            onPress={() => router.navigate('/device?section=clock')}
+            onPress={openClock}
         />
     );
 }
