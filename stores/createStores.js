@@ -1,21 +1,28 @@
 import { createLifecycleStore } from './lifecycleStore';
 import { createToastStore } from './toastStore';
+import { createArchivesStore } from '../features/archives/archivesStore';
+import { createDownloadStore } from '../features/archives/downloadStore';
 import { createCsvExportStore } from '../features/archives/session/csvExportStore';
 import { createAuthStore } from '../features/auth/authStore';
+import { createClockStore } from '../features/clock/clockStore';
+import { createChangeLogStore } from '../features/configuration/changeLogStore';
+import { createConfigDraftStore } from '../features/configuration/configDraftStore';
+import { createConfigWriteStore } from '../features/configuration/configWriteStore';
 import { createDeviceConfigStore } from '../features/configuration/deviceConfigStore';
+import { createTemplatesStore } from '../features/configuration/templatesStore';
 import { createBluetoothStore } from '../features/connection/bluetoothStore';
 import { createConnectionStore } from '../features/connection/connectionStore';
 import { createDeviceHistoryStore } from '../features/connection/deviceHistoryStore';
 import { selectIsChangingDevice } from '../features/connection/operationSlice';
 import { createScanStore } from '../features/connection/scanStore';
+import { createFirmwareStore } from '../features/firmware/firmwareStore';
+import { createLiveStore } from '../features/live/liveStore';
 import { createPreferencesStore } from '../features/preferences/preferencesStore';
 import { createCriteriaStore } from '../features/protection/criteriaStore';
-import { CONFIGURATION_STORE_FACTORIES } from '../features/configuration/storeFactories';
-import { LIVE_STORE_FACTORIES } from '../features/live/storeFactories';
-import { ARCHIVE_STORE_FACTORIES } from '../features/archives/storeFactories';
-import { DEVICE_STORE_FACTORIES } from '../features/device/storeFactories';
-import { VISIT_STORE_FACTORIES } from '../features/visits/storeFactories';
-import { SETTINGS_STORE_FACTORIES } from '../features/settings/storeFactories';
+import { createLocalDataStore } from '../features/settings/localDataStore';
+import { createReportStore } from '../features/visits/report/reportStore';
+import { createSitesStore } from '../features/visits/sitesStore';
+import { createVisitsStore } from '../features/visits/visitsStore';
 import { createI18n } from '../locales/createI18n';
 import { createDeviceKeyStore } from '../services/device/deviceKeyStore';
 import { createKeyValueStorage } from '../services/storage/keyValueStorage';
@@ -33,13 +40,21 @@ const STORE_FACTORIES = {
     scan: createScanStore,
     criteria: createCriteriaStore,
     deviceConfig: createDeviceConfigStore,
-    ...CONFIGURATION_STORE_FACTORIES,
-    ...LIVE_STORE_FACTORIES,
-    ...ARCHIVE_STORE_FACTORIES,
+    changeLog: createChangeLogStore,
+    templates: createTemplatesStore,
+    configDraft: createConfigDraftStore,
+    configWrite: createConfigWriteStore,
+    live: createLiveStore,
+    archives: createArchivesStore,
+    download: createDownloadStore,
     csvExport: createCsvExportStore,
-    ...DEVICE_STORE_FACTORIES,
-    ...VISIT_STORE_FACTORIES,
-    ...SETTINGS_STORE_FACTORIES,
+    clock: createClockStore,
+    firmware: createFirmwareStore,
+    visits: createVisitsStore,
+    sites: createSitesStore,
+    report: createReportStore,
+    // Last, because it clears the stores before it.
+    localData: createLocalDataStore,
 };
 
 /** Creates every store from the entry point's adapters and the system services. `startStores` then loads them. */

@@ -8,7 +8,7 @@ import { useCallback, useContext, useState } from 'react';
 
 import { StoresContext } from '../../hooks/useStores';
 import { calculateStoredByteCount } from '../archives/archivesStore';
-import { memoizeByReference } from '../archives/session/memoizeByReference';
+import { memoizeByReference } from '../../utils/memoizeByReference';
 
 const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
 

@@ -1,4 +1,4 @@
-import { memoizeByReference } from '../archives/session/memoizeByReference';
+import { memoizeByReference } from '../../utils/memoizeByReference';
 
 /** Returns a map from a device serial to its newest visit that has a reading. `visits` is newest first. */
 export const indexAssessedVisits = memoizeByReference((visits) => {

@@ -1,5 +1,5 @@
 import { getArchiveIndex } from './filterRecords';
-import { memoizeByReference } from './memoizeByReference';
+import { memoizeByReference } from '../../../utils/memoizeByReference';
 
 /**
  * A break between the record before `row`, at `fromMs`, and the record `row`, at `toMs`. Timestamps cannot tell a

@@ -1,4 +1,4 @@
-import { memoizeByReference } from './memoizeByReference';
+import { memoizeByReference } from '../../../utils/memoizeByReference';
 import { decodeQuantity, QUANTITY_KEYS } from './quantities';
 import { NOT_MEASURED } from '../recordColumns';
 

@@ -1,5 +1,5 @@
 import { findDiscontinuities } from './discontinuities';
-import { memoizeByReference } from './memoizeByReference';
+import { memoizeByReference } from '../../../utils/memoizeByReference';
 import { COLUMN_KEYS } from './quantities';
 import { sortRows } from './sortRows';
 

@@ -1,7 +1,0 @@
-import { createArchivesStore } from './archivesStore';
-import { createDownloadStore } from './downloadStore';
-
-export const ARCHIVE_STORE_FACTORIES = {
-    archives: createArchivesStore,
-    download: createDownloadStore,
-};

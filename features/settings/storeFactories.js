@@ -1,5 +1,0 @@
-import { createLocalDataStore } from './localDataStore';
-
-export const SETTINGS_STORE_FACTORIES = {
-    localData: createLocalDataStore,
-};
