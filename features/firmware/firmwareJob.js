@@ -17,6 +17,7 @@ export function createFirmwareJob(id, file, deviceInfo) {
         model: file.model,
         fileName: file.name,
         fromVersion: deviceInfo.firmwareVersion,
+        fromImageCrc32: deviceInfo.imageCrc32,
         toVersion: file.version,
         relation: getFirmwareRelation(file, deviceInfo),
         bytesTotal: file.imageLength,
@@ -25,6 +26,7 @@ export function createFirmwareJob(id, file, deviceInfo) {
         batteryPct: null,
         /** The change log entry, which exists once the checks have passed. */
         changeId: null,
+        isFinishAcknowledged: false,
         state: 'validating',
         failedStage: null,
         /** @type {import('../../utils/errors').ErrorInfo | null} */
@@ -46,13 +48,24 @@ export function isJobUnconfirmed(job) {
     return job?.error?.code === 'firmware_unconfirmed';
 }
 
-/** @returns {'pending' | 'active' | 'complete' | 'failed'} */
-export function getStageStatus({ state, failedStage }, stage) {
+/** Returns true when a job has failed and the device is known to run `fromVersion`. */
+export function hasOldFirmware(job) {
+    return job.state === 'failed' && !isJobUnconfirmed(job) && job.error.code !== 'firmware_unexpected_image';
+}
+
+/** @returns {'pending' | 'active' | 'complete' | 'unacknowledged' | 'failed'} */
+export function getStageStatus({ state, failedStage, isFinishAcknowledged }, stage) {
+    if (state === 'done') {
+        return 'complete';
+    }
     const currentStage = failedStage ?? state;
     if (stage === currentStage) {
         return failedStage ? 'failed' : 'active';
     }
-    return state === 'done' || JOB_STAGES.indexOf(stage) < JOB_STAGES.indexOf(currentStage) ? 'complete' : 'pending';
+    if (JOB_STAGES.indexOf(stage) > JOB_STAGES.indexOf(currentStage)) {
+        return 'pending';
+    }
+    return stage === 'verifying' && !isFinishAcknowledged ? 'unacknowledged' : 'complete';
 }
 
 /** Returns the `ErrorInfo` that says what `error` means for a job in `stage`. */

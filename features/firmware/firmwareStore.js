@@ -106,10 +106,17 @@ export function createFirmwareStore({ auth, connection, changeLog, files, create
         return createJobRunner({ job, file, connection, changeLog, onChange: publishJob }).installImage(client, signal);
     }
 
-    /** A device that returns after the reboot timeout still decides the result. */
-    function resolveUnconfirmedJob(client) {
+    /**
+     * A later connection still decides the result when the device returns after the reboot timeout, or when it refused
+     * a resend of the finish command after executing the first attempt.
+     */
+    function reverifyFailedJob(client) {
         const { job, file } = store.getState();
-        if (client && isJobUnconfirmed(job)) {
+        if (!client || !job) {
+            return;
+        }
+        const hasImageChanged = client.info.imageCrc32 !== job.fromImageCrc32;
+        if (isJobUnconfirmed(job) || (job.failedStage === 'verifying' && hasImageChanged)) {
             createJobRunner({ job, file, connection, changeLog, onChange: publishJob }).verifyImage(client);
         }
     }
@@ -121,7 +128,7 @@ export function createFirmwareStore({ auth, connection, changeLog, files, create
             store.setState(INITIAL_STATE);
         },
     );
-    connection.subscribe((state) => state.client, resolveUnconfirmedJob);
+    connection.subscribe((state) => state.client, reverifyFailedJob);
     return store;
 }
 

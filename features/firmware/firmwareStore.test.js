@@ -1,3 +1,4 @@
+import { getStageStatus, hasOldFirmware } from './firmwareJob';
 import { COMMAND, STATUS } from '../../services/protocol/commands';
 import {
     getFirmwareCommands,
@@ -21,7 +22,7 @@ function revokeSession({ server, auth }) {
 }
 
 function expireSession({ auth }) {
-    auth.setState({ expiresAt: new Date().toISOString() });
+    auth.setState({ expiresAt: Date.now() });
     return auth.getState().endExpiredSession();
 }
 
@@ -151,6 +152,42 @@ test('the job is done when the finish acknowledgement is lost and the device ret
     await runUpdate(app);
 
     expect(getJob(app).state).toBe('done');
+});
+
+test('the job is done when the device refuses the finish command but returns with the new image', async () => {
+    const app = await launchWithFirmwareFile();
+    app.device.forceStatus(STATUS.REJECTED, { command: COMMAND.FIRMWARE_FINISH });
+    await runUpdate(app);
+
+    app.device.installFirmware(app.firmware.getState().file);
+    await jest.advanceTimersByTimeAsync(20_000);
+
+    expect(getJob(app).state).toBe('done');
+    expect(getChanges(app)).toMatchObject([{ result: 'ok', errorCode: null }]);
+});
+
+test.each([
+    ['complete', 0],
+    ['unacknowledged', 1],
+])('during the reboot, the verifying stage is %s after %i lost acknowledgements', async (expectedStatus, count) => {
+    const app = await launchWithFirmwareFile();
+    app.device.dropNextResponse({ command: COMMAND.FIRMWARE_FINISH, count });
+
+    await runUpdateUntil(app, 'rebooting');
+
+    expect(getStageStatus(getJob(app), 'verifying')).toBe(expectedStatus);
+});
+
+test('a device that returns with a third image is not reported as keeping its firmware', async () => {
+    const app = await launchWithFirmwareFile();
+    await runUpdateUntil(app, 'rebooting');
+    await advanceUntil(() => app.device.getState().isRebooting);
+
+    app.device.setState({ firmwareVersion: '1.0.0', imageCrc32: 1 });
+    await advanceUntil(() => getJob(app).state === 'failed');
+
+    expect(getJob(app).error).toEqual({ code: 'firmware_unexpected_image', details: { version: '1.0.0' } });
+    expect(hasOldFirmware(getJob(app))).toBe(false);
 });
 
 test.each(['2.4.0', '2.3.1'])('installing %s fails when the device returns with its old image', async (version) => {

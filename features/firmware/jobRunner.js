@@ -6,6 +6,7 @@ import { assertNotAborted } from '../../utils/abort';
 /** Takes a `FirmwareJob` through its stages, logs its result, and passes each new value of it to `onChange`. */
 export function createJobRunner({ job: initialJob, file, connection, changeLog, onChange }) {
     const { beginChanges, finishChange } = changeLog.getState();
+    const isCurrentClient = (client) => connection.getState().client === client;
     let job = initialJob;
 
     function updateJob(fields) {
@@ -28,7 +29,10 @@ export function createJobRunner({ job: initialJob, file, connection, changeLog, 
             await finishChange(job.changeId, { result: 'ok', storedValue });
             updateJob({ state: 'done', failedStage: null, error: null });
         } else {
-            const error = { code: 'firmware_not_installed' };
+            const isOldImage = storedValue === job.fromVersion && info.imageCrc32 === job.fromImageCrc32;
+            const error = isOldImage
+                ? { code: 'firmware_not_installed' }
+                : { code: 'firmware_unexpected_image', details: { version: storedValue } };
             await finishChange(job.changeId, { result: 'mismatch', storedValue, errorCode: error.code });
             updateJob({ state: 'failed', failedStage: 'rebooting', error });
         }
@@ -52,7 +56,8 @@ export function createJobRunner({ job: initialJob, file, connection, changeLog, 
         updateJob({ state: 'verifying' });
         const nextClient = await connection.getState().rebootDevice(async () => {
             await client.finishFirmware(file.imageCrc32);
-            updateJob({ state: 'rebooting' });
+            // `finishFirmware` also resolves when the link closes before the acknowledgement.
+            updateJob({ state: 'rebooting', isFinishAcknowledged: isCurrentClient(client) });
         });
         await verifyImage(nextClient);
     }
@@ -67,7 +72,7 @@ export function createJobRunner({ job: initialJob, file, connection, changeLog, 
             throw error;
         } finally {
             // After a reboot or a link loss, the next connection starts at the default priority.
-            if (connection.getState().client === client) {
+            if (isCurrentClient(client)) {
                 client.setHighPriority(false);
             }
         }

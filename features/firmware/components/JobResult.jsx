@@ -12,7 +12,7 @@ import EmptyState from '../../../components/EmptyState';
 import { usePermission } from '../../auth/authStore';
 import ConnectionFailure from '../../connection/components/ConnectionFailure';
 import { useConnectionStore } from '../../connection/connectionStore';
-import { describeJobResult, isJobUnconfirmed } from '../firmwareJob';
+import { describeJobResult, hasOldFirmware, isJobUnconfirmed } from '../firmwareJob';
 import { useFirmwareStore } from '../firmwareStore';
 
 const APPEARANCES = {
@@ -32,7 +32,7 @@ export default function JobResult({ job }) {
     const dismissJob = useFirmwareStore((state) => state.dismissJob);
     const connectionErrorCode = useConnectionStore((state) => state.error?.code);
     const { type, title, message } = describeJobResult(job, t);
-    const hasOldFirmware = job.state === 'failed' && !isJobUnconfirmed(job);
+    const canRestart = canUpdate && job.state === 'failed' && !isJobUnconfirmed(job);
     const oldFirmwareText = t('firmware.keepsOldFirmware', { version: job.fromVersion });
 
     return (
@@ -41,14 +41,14 @@ export default function JobResult({ job }) {
                 {...APPEARANCES[type]}
                 title={title}
                 message={message}
-                details={hasOldFirmware && <Badge icon={ShieldCheck} label={oldFirmwareText} />}
+                details={hasOldFirmware(job) && <Badge icon={ShieldCheck} label={oldFirmwareText} />}
             >
                 {job.state === 'done' ? (
                     <Button label={t('firmware.done.action')} onPress={dismissJob} />
                 ) : (
                     <Button variant="secondary" label={t('firmware.close')} onPress={dismissJob} />
                 )}
-                {hasOldFirmware && canUpdate && <StartUpdateButton label={t('firmware.restart')} />}
+                {canRestart && <StartUpdateButton label={t('firmware.restart')} />}
             </EmptyState>
             {!coversConnectionError(job, connectionErrorCode) && <ConnectionFailure />}
             <JobStages job={job} />

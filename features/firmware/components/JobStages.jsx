@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -17,13 +18,15 @@ const APPEARANCES = {
     pending: { iconTone: 'textSecondary', titleTone: 'textSecondary' },
     active: { iconTone: 'accent' },
     complete: { icon: Check, iconTone: 'success' },
+    unacknowledged: { icon: CircleQuestionMark, iconTone: 'warning' },
     failed: { icon: X, iconTone: 'danger' },
 };
 
 function StageRow({ job, stage }) {
     const { t } = useTranslation();
     const status = getStageStatus(job, stage);
-    const title = t(`firmware.stages.${stage}.${status === 'failed' ? 'pending' : status}`);
+    const isIncomplete = status === 'failed' || status === 'unacknowledged';
+    const title = t(`firmware.stages.${stage}.${isIncomplete ? 'pending' : status}`);
     const statusText = t(`firmware.stageStatuses.${status}`);
 
     let detail = null;
@@ -41,7 +44,7 @@ function StageRow({ job, stage }) {
             aria-label={[title, statusText, detail].filter(Boolean).join('. ')}
             icon={STAGE_ICONS[stage]}
             title={title}
-            subtitle={status === 'failed' ? statusText : detail}
+            subtitle={isIncomplete ? statusText : detail}
             trailing={status === 'active' && <Spinner />}
             {...APPEARANCES[status]}
         />
