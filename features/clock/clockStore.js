@@ -38,6 +38,17 @@ export function createClockStore({ auth, connection, changeLog, lifecycle }) {
         return measurement;
     }
 
+    /** After a failed read-back the drift is unknown, so the measurement from before the set command is replaced. */
+    async function readClockBack(client, signal) {
+        try {
+            return await measureDrift(client, signal);
+        } catch (cause) {
+            store.setState({ measurement: null });
+            store.getState().refreshClock();
+            throw new AppError('clock_unverified', 'read-back failed after the clock set command', { cause });
+        }
+    }
+
     /** Resolves only if the read-back shows the phone's time and zone. */
     async function writeClock({ client, signal }) {
         const { beginChanges, finishChange } = changeLog.getState();
@@ -49,7 +60,7 @@ export function createClockStore({ auth, connection, changeLog, lifecycle }) {
         await waitMs(1000 - (Date.now() % 1000), signal);
         // The read-back decides, whatever the acknowledgement says. Without one, the change stays unverified.
         const [{ reason: commandError }] = await Promise.allSettled([client.setClock(getPhoneTime, { signal })]);
-        const readBack = await measureDrift(client, signal);
+        const readBack = await readClockBack(client, signal);
         const storedValue = String(readBack.driftS);
         if (matchesPhoneTime(readBack)) {
             await finishChange(change.id, { result: 'ok', storedValue });

@@ -123,9 +123,22 @@ test('link loss before the read-back leaves the change unverified, and it is not
     app.device.dropLink();
     await jest.advanceTimersByTimeAsync(10_000);
 
-    expect(app.clock.getState().writeError.code).toBe('link_lost');
+    expect(app.clock.getState().writeError.code).toBe('clock_unverified');
     expect(getChanges(app)).toMatchObject([{ result: 'failed', isVerified: false }]);
     expect(app.device.getCommandCount(COMMAND.CLOCK_SET)).toBe(1);
+});
+
+test('the previous drift does not remain after a refused read-back', async () => {
+    const app = await launchWithDrift();
+
+    await advanceUntilClockIsSent(app);
+    app.device.forceStatus(STATUS.REJECTED, { command: COMMAND.CLOCK_READ });
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(app.clock.getState()).toMatchObject({
+        writeError: { code: 'clock_unverified' },
+        measurement: { driftS: 0 },
+    });
 });
 
 test('a restart before the read-back leaves the change unverified', async () => {
