@@ -19,7 +19,8 @@ test('an engineer follows the drift warning and sets the clock', async ({ app, p
 
 test('an engineer completes a firmware update', async ({ app, page }) => {
     await openDeviceSection(app, 'firmware');
-    await chooseFirmwareFile(page, app, { ...FIRMWARE_SAMPLES.newer, imageLength: 64 * 1024 });
+    await app.callDevice(HEALTHY_SERIAL, 'setRebootDuration', 500);
+    await chooseFirmwareFile(page, app, FIRMWARE_SAMPLES.newer);
 
     await app.pressButton('Start update');
 

@@ -5,10 +5,19 @@ import { HEALTHY_SERIAL } from '../e2e/support/appDriver';
 import { chooseFirmwareFile, openDeviceSection } from '../e2e/support/deviceTab';
 
 const callDevice = (app, ...args) => app.callDevice(HEALTHY_SERIAL, ...args);
-const holdCommand = (app, command) => callDevice(app, 'forceStatus', STATUS.BUSY, { command, count: 100_000 });
-const waitForText = (app, key) => expect(app.getText(app.t(key))).toBeVisible({ timeout: 120_000 });
+const waitForText = (app, key) => expect(app.getText(app.t(key))).toBeVisible({ timeout: 90_000 });
 
-test('a firmware update', async ({ app, page, captureState }) => {
+/** Starts a slow transfer, and makes the device answer busy once a third of it is acknowledged. */
+async function startStalledTransfer(app) {
+    const progressBar = app.getControl('progressbar', app.t('firmware.progressLabel'));
+    const getPercent = async () => Number(await progressBar.getAttribute('aria-valuenow'));
+    await callDevice(app, 'setResponseDelay', 800);
+    await app.pressButton(app.t('firmware.start'));
+    await expect.poll(getPercent, { intervals: [100], timeout: 60_000 }).toBeGreaterThan(33);
+    await callDevice(app, 'forceStatus', STATUS.BUSY, { command: COMMAND.FIRMWARE_CHUNK, count: Infinity });
+}
+
+test('file selection and a cancelled transfer', async ({ app, page, captureState }) => {
     const { t } = app;
     await openDeviceSection(app, 'firmware');
     await captureState('firmware-no-file');
@@ -19,51 +28,57 @@ test('a firmware update', async ({ app, page, captureState }) => {
     await app.pressButton(t('firmware.start'));
     await captureState('firmware-older-confirmation');
     await app.pressButton(t('common.cancel'));
-    await chooseFirmwareFile(page, app, FIRMWARE_SAMPLES.newer);
+    await chooseFirmwareFile(page, app, { ...FIRMWARE_SAMPLES.newer, imageLength: 24_000 });
     await waitForText(app, 'firmware.relations.newer');
     await captureState('firmware-ready');
 
-    await callDevice(app, 'setRebootDuration', 20_000);
-    await app.pressButton(t('firmware.start'));
-    const progressBar = app.getControl('progressbar', t('firmware.progressLabel'));
-    const getPercent = async () => Number(await progressBar.getAttribute('aria-valuenow'));
-    await expect.poll(getPercent, { intervals: [100], timeout: 120_000 }).toBeGreaterThan(50);
-    await holdCommand(app, COMMAND.FIRMWARE_CHUNK);
+    await startStalledTransfer(app);
     await captureState('firmware-transferring', { includeTablet: true });
-    await callDevice(app, 'clearFaults');
+    await app.pressButton(t('firmware.cancel'));
+    await captureState('firmware-cancelled');
+});
+
+test('a completed firmware update', async ({ app, page, captureState }) => {
+    await openDeviceSection(app, 'firmware');
+    await chooseFirmwareFile(page, app, FIRMWARE_SAMPLES.newer);
+    await callDevice(app, 'setRebootDuration', 35_000);
+    await app.pressButton(app.t('firmware.start'));
     await waitForText(app, 'firmware.stages.rebooting.active');
     await captureState('firmware-rebooting');
+
+    await callDevice(app, 'powerOn');
     await waitForText(app, 'firmware.done.title');
     await captureState('firmware-done');
 });
 
 test('failed firmware updates', async ({ app, page, captureState }) => {
     const { t } = app;
+
+    async function captureFailure(name, buttonKey, errorCode) {
+        await app.pressButton(t(buttonKey));
+        await waitForText(app, `errors.${errorCode}.title`);
+        await captureState(name);
+    }
+
     await openDeviceSection(app, 'firmware');
-    await chooseFirmwareFile(page, app, { imageLength: 20_000 });
+    await chooseFirmwareFile(page, app, FIRMWARE_SAMPLES.newer);
     await callDevice(app, 'setBattery', 25);
-    await app.pressButton(t('firmware.start'));
-    await waitForText(app, 'errors.firmware_battery_low.title');
-    await captureState('firmware-battery-low');
+    await captureFailure('firmware-battery-low', 'firmware.start', 'firmware_battery_low');
 
     await callDevice(app, 'setBattery', 86);
-    await holdCommand(app, COMMAND.FIRMWARE_CHUNK);
-    await app.pressButton(t('firmware.restart'));
-    await waitForText(app, 'firmware.stages.transferring.active');
-    await app.pressButton(t('firmware.cancel'));
-    await captureState('firmware-cancelled');
+    await callDevice(app, 'dropLinkAtFirmwareOffset', 1000);
+    await captureFailure('firmware-link-lost', 'firmware.restart', 'link_lost');
 
-    await callDevice(app, 'clearFaults');
-    for (const [name, errorCode, fault] of [
-        ['link-lost', 'link_lost', ['dropLinkAtFirmwareOffset', 10_000]],
-        ['old-image', 'firmware_not_installed', ['setRebootOutcome', 'old_image']],
-        ['unconfirmed', 'firmware_unconfirmed', ['setRebootOutcome', 'never_returns']],
-    ]) {
-        await callDevice(app, ...fault);
-        await app.pressButton(t('firmware.restart'));
-        await waitForText(app, `errors.${errorCode}.title`);
-        await captureState(`firmware-${name}`);
-    }
+    await callDevice(app, 'setRebootDuration', 500);
+    await callDevice(app, 'setRebootOutcome', 'old_image');
+    await captureFailure('firmware-old-image', 'firmware.restart', 'firmware_not_installed');
+
+    await callDevice(app, 'setRebootOutcome', 'never_returns');
+    await callDevice(app, 'dropNextResponse', { command: COMMAND.FIRMWARE_FINISH });
+    await captureFailure('firmware-unconfirmed', 'firmware.restart', 'firmware_unconfirmed');
+    await app.getText(t('firmware.stageStatuses.failed')).evaluate((element) => element.scrollIntoView());
+    await captureState('firmware-unconfirmed-stages');
+
     await app.pressButton(t('firmware.close'));
     await captureState('firmware-not-connected');
 });

@@ -1,5 +1,8 @@
 import { createSampleFirmware } from '../../../dev/sampleFirmware';
 
+// The browser simulates the link in real time, so on a slow machine each chunk delays the test.
+const IMAGE_LENGTH = 4096;
+
 /** Signs in, connects and opens the Device tab's `section`. */
 export async function openDeviceSection(app, section, { role, serial } = {}) {
     await app.signIn(role);
@@ -10,7 +13,7 @@ export async function openDeviceSection(app, section, { role, serial } = {}) {
 
 /** Picks a sample file on the Firmware screen; `sampleOptions` are `createSampleFirmware`'s. */
 export async function chooseFirmwareFile(page, { t, getControl }, sampleOptions) {
-    const { name, bytes } = createSampleFirmware(sampleOptions);
+    const { name, bytes } = createSampleFirmware({ imageLength: IMAGE_LENGTH, ...sampleOptions });
     const button = getControl('button', t('firmware.chooseFile')).or(
         getControl('button', t('firmware.chooseAnotherFile')),
     );
