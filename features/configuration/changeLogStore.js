@@ -11,7 +11,7 @@ import { createSelectorStore } from '../../utils/store';
  * @property {string} userName
  * @property {string} field A configuration field, `clock` (values are drifts in seconds) or `firmware` (versions).
  * @property {?string} oldValue
- * @property {string} newValue
+ * @property {string} newValue Equals `oldValue` for a configuration field that was not sent.
  * @property {number} at Unix milliseconds
  * @property {'ok' | 'mismatch' | 'failed'} result
  * @property {boolean} isVerified False while the outcome is unknown: the device may hold either value.
@@ -26,6 +26,24 @@ const serializeValue = (value) => value?.toString() ?? null;
 export function createChangeLogStore({ storage, createUuid, showError, auth }) {
     // A batch has one key, so it is stored completely or not at all.
     const collection = createCollection(storage, 'change');
+
+    function createChange({ batchId, deviceSerial, userId, userName, at }, { field, oldValue, newValue }) {
+        return {
+            id: createUuid(),
+            batchId,
+            deviceSerial,
+            userId,
+            userName,
+            field,
+            oldValue: serializeValue(oldValue),
+            newValue: serializeValue(newValue),
+            at,
+            result: 'failed',
+            isVerified: false,
+            storedValue: null,
+            errorCode: null,
+        };
+    }
 
     return createSelectorStore((set, get) => ({
         /** @type {ConfigChange[]} Newest first. */
@@ -43,22 +61,8 @@ export function createChangeLogStore({ storage, createUuid, showError, auth }) {
         async beginChanges(deviceSerial, fieldChanges) {
             const { user } = auth.getState();
             const batchId = createUuid();
-            const at = Date.now();
-            const batch = fieldChanges.map(({ field, oldValue, newValue }) => ({
-                id: createUuid(),
-                batchId,
-                deviceSerial,
-                userId: user.id,
-                userName: user.displayName,
-                field,
-                oldValue: serializeValue(oldValue),
-                newValue: serializeValue(newValue),
-                at,
-                result: 'failed',
-                isVerified: false,
-                storedValue: null,
-                errorCode: null,
-            }));
+            const batchFields = { batchId, deviceSerial, userId: user.id, userName: user.displayName, at: Date.now() };
+            const batch = fieldChanges.map((fieldChange) => createChange(batchFields, fieldChange));
             await collection.writeItem(batchId, batch);
             set({ changes: [...batch, ...get().changes] });
             return batch;
@@ -77,6 +81,15 @@ export function createChangeLogStore({ storage, createUuid, showError, auth }) {
             const batch = get().changes.filter((change) => change.batchId === finishedChange.batchId);
             await collection.writeItem(finishedChange.batchId, batch).catch(showError);
             return finishedChange;
+        },
+
+        /** Adds a field that was not sent, but changed during the write, to a batch. Settles like `finishChange`. */
+        addUnrequestedChange(batchId, { field, oldValue, storedValue }) {
+            const { changes } = get();
+            const endIndex = changes.findLastIndex((change) => change.batchId === batchId) + 1;
+            const change = createChange(changes[endIndex - 1], { field, oldValue, newValue: oldValue });
+            set({ changes: [...changes.slice(0, endIndex), change, ...changes.slice(endIndex)] });
+            return get().finishChange(change.id, { result: 'mismatch', storedValue });
         },
 
         async clearLocalData() {

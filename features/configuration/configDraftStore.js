@@ -5,7 +5,7 @@ import { createSelectorStore } from '../../utils/store';
 import { hasPermission } from '../auth/permissions';
 
 const EMPTY_DRAFT = {
-    /** The `InputEntry` of each field that was typed in. The site name's has only `text`. */
+    /** The `InputEntry` of each filled-in field. The site name's has only `text`; a template's has `isFromTemplate`. */
     entries: {},
     /** The field whose value the device refused in the last write. */
     rejectedField: null,
@@ -33,26 +33,35 @@ export function createConfigDraftStore({ i18n, toasts, auth, connection, deviceC
             applyTemplate({ values }) {
                 const entries = NUMERIC_FIELDS.map((field) => [
                     field,
-                    { text: String(values[field]), potentialUnit: 'mV' },
+                    { text: String(values[field]), potentialUnit: 'mV', isFromTemplate: true },
                 ]);
                 mergeEntries(Object.fromEntries(entries));
             },
 
-            setRejectedField: (rejectedField) => set({ rejectedField }),
+            /** Keeps only the entries that the device does not hold after a write. */
+            finishWrite(rejectedField) {
+                const { editedFields } = evaluateDraft(deviceConfig.getState().config, get().entries);
+                const entries = Object.fromEntries(editedFields.map((field) => [field, get().entries[field]]));
+                set({ entries, rejectedField });
+            },
 
             discardDraft: () => set(EMPTY_DRAFT),
         };
     });
 
-    /** When a device value changes, an entry that equals the old one was no edit, and one that equals the new is done. */
+    /**
+     * When a device value changes, drops the entry that equals the new value, and the typed entry that equals the old
+     * one, which was no edit. A template's value is requested whatever the device held.
+     */
     function dropObsoleteEntries(config, previousConfig) {
         if (!config || !previousConfig) {
             return;
         }
         const { entries } = store.getState();
         const { values } = evaluateDraft(config, entries);
+        const wasNoEdit = (field) => values[field] === previousConfig[field] && !entries[field].isFromTemplate;
         const isObsolete = (field) =>
-            config[field] !== previousConfig[field] && [config[field], previousConfig[field]].includes(values[field]);
+            config[field] !== previousConfig[field] && (values[field] === config[field] || wasNoEdit(field));
         store.setState({
             entries: Object.fromEntries(Object.entries(entries).filter(([field]) => !isObsolete(field))),
         });

@@ -1,4 +1,5 @@
 import { evaluateDraft, getCycleWarning } from './configDraft';
+import { CONFIG_FIELDS } from './configFields';
 import { createStoreHook } from '../../hooks/useStores';
 import { AppError, getErrorCode, getErrorInfo } from '../../utils/errors';
 import { createSelectorStore } from '../../utils/store';
@@ -7,7 +8,7 @@ import { hasPermission } from '../auth/permissions';
 const INITIAL_STATE = {
     /** @type {'idle' | 'reading' | 'confirming' | 'writing' | 'finished'} */
     stage: 'idle',
-    /** `{ changes: { field, oldValue, newValue }[], cycleWarning }`: exactly what a confirmation sends. */
+    /** `{ oldConfig, changes: { field, oldValue, newValue }[], cycleWarning }`. A confirmation sends `changes`. */
     review: null,
     /** `{ changes: ConfigChange[], error }` of the reviewed write. `changes` is empty when nothing was sent. */
     outcome: null,
@@ -24,6 +25,11 @@ function getVerifiedResult({ oldValue, newValue }, storedValue, writeError) {
         return { result: 'failed', storedValue, errorCode: getErrorCode(writeError) };
     }
     return { result: 'mismatch', storedValue };
+}
+
+function findUnrequestedChanges(oldConfig, config, sentFields) {
+    const fields = CONFIG_FIELDS.filter((field) => !(field in sentFields) && config[field] !== oldConfig[field]);
+    return fields.map((field) => ({ field, oldValue: oldConfig[field], storedValue: config[field] }));
 }
 
 /** Takes a draft through a fresh read, the confirmation, the write and the read-back. No action rejects. */
@@ -46,22 +52,38 @@ export function createConfigWriteStore({ showError, auth, connection, deviceConf
             throw new AppError('draft_invalid', 'the draft is invalid when merged with the device configuration');
         }
         return {
+            oldConfig: config,
             changes: editedFields.map((field) => ({ field, oldValue: config[field], newValue: values[field] })),
             cycleWarning: getCycleWarning(values),
         };
     }
 
+    /** After a failed read-back the device may hold either configuration, so the form's values are read again. */
+    async function readConfigBack(client, signal) {
+        try {
+            return await deviceConfig.getState().readConfig(client, { signal });
+        } catch (error) {
+            deviceConfig.getState().refreshConfig();
+            throw error;
+        }
+    }
+
     /** Calls `onLogged` with the logged changes before sending, and again with their results after the read-back. */
-    async function writeAndVerify({ client, signal }, changes, onLogged) {
-        const { beginChanges, finishChange } = changeLog.getState();
+    async function writeAndVerify({ client, signal }, { oldConfig, changes }, onLogged) {
+        const { beginChanges, finishChange, addUnrequestedChange } = changeLog.getState();
         const loggedChanges = await beginChanges(client.info.serial, changes);
         onLogged(loggedChanges);
 
         const changedFields = Object.fromEntries(changes.map(({ field, newValue }) => [field, newValue]));
         const [{ reason: writeError }] = await Promise.allSettled([client.writeConfig(changedFields, { signal })]);
-        const config = await deviceConfig.getState().readConfig(client, { signal });
+        const config = await readConfigBack(client, signal);
         const results = changes.map((change) => getVerifiedResult(change, config[change.field], writeError));
-        onLogged(await Promise.all(loggedChanges.map(({ id }, index) => finishChange(id, results[index]))));
+        const unrequestedChanges = findUnrequestedChanges(oldConfig, config, changedFields);
+        const finishedChanges = await Promise.all([
+            ...loggedChanges.map(({ id }, index) => finishChange(id, results[index])),
+            ...unrequestedChanges.map((change) => addUnrequestedChange(loggedChanges[0].batchId, change)),
+        ]);
+        onLogged(finishedChanges);
         if (results.some(({ result }) => result === 'failed')) {
             throw writeError;
         }
@@ -95,13 +117,13 @@ export function createConfigWriteStore({ showError, auth, connection, deviceConf
             if (get().stage !== 'confirming') {
                 return;
             }
-            const { changes } = get().review;
+            const { review } = get();
             const outcome = { changes: [], error: null };
             set({ stage: 'writing' });
             try {
                 auth.getState().assertPermission('writeConfig');
                 await connection.getState().runOperation('write', (operation) =>
-                    writeAndVerify(operation, changes, (loggedChanges) => {
+                    writeAndVerify(operation, review, (loggedChanges) => {
                         outcome.changes = loggedChanges;
                     }),
                 );
@@ -109,7 +131,7 @@ export function createConfigWriteStore({ showError, auth, connection, deviceConf
                 outcome.error = getErrorInfo(error);
             }
             if (get().stage === 'writing') {
-                configDraft.getState().setRejectedField(outcome.error?.details.field ?? null);
+                configDraft.getState().finishWrite(outcome.error?.details.field ?? null);
                 set({ stage: 'finished', outcome });
             }
         },

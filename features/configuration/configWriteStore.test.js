@@ -28,6 +28,12 @@ async function launchWithDraft(textsByField = { measureIntervalS: '60' }) {
     return app;
 }
 
+async function launchWithTemplate() {
+    const app = await launchConnectedStores();
+    app.configDraft.getState().applyTemplate({ values: { ...app.device.getState().config, measureIntervalS: 60 } });
+    return app;
+}
+
 async function launchWithReview(textsByField) {
     const app = await launchWithDraft(textsByField);
     await reviewDraft(app);
@@ -52,6 +58,18 @@ describe('the review', () => {
 
         expect(app.configWrite.getState().review.changes).toEqual([
             { field: 'measureIntervalS', oldValue: 45, newValue: 60 },
+        ]);
+    });
+
+    test('includes a template value that the device held only when the form loaded', async () => {
+        const app = await launchWithTemplate();
+        app.device.setConfig({ archiveIntervalMin: 5 });
+
+        await reviewDraft(app);
+
+        expect(app.configWrite.getState().review.changes).toMatchObject([
+            { newValue: 60 },
+            { oldValue: 5, newValue: 15 },
         ]);
     });
 
@@ -197,6 +215,39 @@ describe('the result', () => {
         await confirmWrite(app);
 
         expect(Object.keys(app.configDraft.getState().entries)).toEqual(['measureIntervalS']);
+    });
+
+    test('leaves no value of a written template in the draft', async () => {
+        const app = await launchWithTemplate();
+        await reviewDraft(app);
+
+        await confirmWrite(app);
+
+        expect(app.configDraft.getState().entries).toEqual({});
+    });
+
+    test('is a stored mismatch when a field that was not sent differs in the read-back', async () => {
+        const app = await launchWithReview();
+        app.device.setConfig({ interruptOnS: 0 });
+
+        await confirmWrite(app);
+
+        expect(getOutcomeTitle(app)).toBe('The device stored another value');
+        expect(getChanges(await restartStores(app))).toMatchObject([
+            { field: 'measureIntervalS', result: 'ok' },
+            { field: 'interruptOnS', result: 'mismatch', oldValue: '12', storedValue: '0' },
+        ]);
+    });
+
+    test('is unverified, and the form is read again, when the read-back is refused', async () => {
+        const app = await launchWithReview();
+        app.device.forceStatus(STATUS.REJECTED, { command: COMMAND.CONFIG_READ });
+
+        await confirmWrite(app);
+        await jest.advanceTimersByTimeAsync(1000);
+
+        expect(getOutcomeTitle(app)).toBe('The write is not verified');
+        expect(app.deviceConfig.getState().config.measureIntervalS).toBe(60);
     });
 
     test('is a verified failure when the device stays busy', async () => {

@@ -1,4 +1,4 @@
-import { formatConfigValue } from './configFields';
+import { CONFIG_FIELDS, formatConfigValue } from './configFields';
 import { MISSING_VALUE } from '../../utils/numberFormat';
 import { formatQuantity } from '../../utils/numericInputText';
 import { translateError } from '../../utils/translateError';
@@ -38,9 +38,12 @@ export function describeValues({ field, oldValue, newValue }, context) {
     };
 }
 
-function describeDetail({ field, storedValue, errorCode }, status, context) {
+function describeDetail({ field, oldValue, newValue, storedValue, errorCode }, status, context) {
     if (status === 'mismatch') {
-        return context.t('configuration.storedValue', { value: formatChangeValue(field, storedValue, context) });
+        const value = formatChangeValue(field, storedValue, context);
+        return CONFIG_FIELDS.includes(field) && oldValue === newValue
+            ? context.t('configuration.unrequestedValue', { value })
+            : context.t('configuration.storedValue', { value });
     }
     if (status === 'unverified') {
         return context.t('configuration.unverifiedDetail');

@@ -34,6 +34,11 @@ test('uses the language and the unit', () => {
 test.each([
     ['Verified', null, {}],
     ['Mismatch', 'The device holds −1490\u00A0mV', { result: 'mismatch', storedValue: '-1490' }],
+    [
+        'Mismatch',
+        'Not sent, but the device now holds −1490\u00A0mV',
+        { result: 'mismatch', newValue: '-1600', storedValue: '-1490' },
+    ],
     ['Unverified', 'Not read back from the device', { result: 'failed', isVerified: false }],
     ['Rejected', null, { result: 'failed', errorCode: 'out_of_range' }],
     ['Cancelled', null, { result: 'failed', errorCode: 'cancelled' }],

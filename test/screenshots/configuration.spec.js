@@ -17,12 +17,6 @@ async function openConfiguration(app, role) {
     await app.openTab('device');
 }
 
-async function writeChanges(app, count, outcomeType) {
-    await pressButton(app, 'write.action', { count });
-    await pressButton(app, 'write.confirm');
-    await waitForText(app, `outcome.${outcomeType}.title`);
-}
-
 async function closeOutcome(app) {
     await pressButton(app, 'outcome.close');
     await expect(app.getText(translateKey(app, 'outcome.close'))).toBeHidden();
@@ -70,12 +64,18 @@ test('write and change log', async ({ app, captureState }) => {
 
     await fillInput(app, 'fields.archiveIntervalMin', '7');
     await callDevice(app, 'setStoredValueOverrides', { archiveIntervalMin: 5 });
-    await writeChanges(app, 1, 'mismatch');
+    await pressButton(app, 'write.action', { count: 1 });
+    await waitForText(app, 'write.confirm');
+    await callDevice(app, 'setConfig', { acMaxV: 20 });
+    await pressButton(app, 'write.confirm');
+    await waitForText(app, 'outcome.mismatch.title');
     await captureState('write-mismatch');
     await closeOutcome(app);
 
     await callDevice(app, 'forceStatus', STATUS.OUT_OF_RANGE, WRITE);
-    await writeChanges(app, 1, 'fieldRejected');
+    await pressButton(app, 'write.action', { count: 1 });
+    await pressButton(app, 'write.confirm');
+    await waitForText(app, 'outcome.fieldRejected.title');
     await captureState('write-rejected');
     await closeOutcome(app);
     await captureState('configuration-rejected-field');
