@@ -5,7 +5,6 @@ import { encodeFrame } from '../protocol/frame';
  * @typedef {object} LinkResponse
  * @property {number} status
  * @property {Uint8Array} payload Starts with the status.
- * @property {boolean} wasResent The response may answer any attempt since `requestedAtMs`.
  * @property {number} requestedAtMs
  * @property {number} respondedAtMs
  */
@@ -52,7 +51,6 @@ export class LinkRequest {
         this.resolvePromise({
             status: payload[0],
             payload,
-            wasResent: this.hasUnansweredAttempt,
             requestedAtMs: this.requestedAtMs,
             respondedAtMs: Date.now(),
         });

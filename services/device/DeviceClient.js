@@ -15,9 +15,11 @@ import {
     decodeConfigReadResponse,
     decodeLiveReadingResponse,
 } from '../protocol/responses';
+import { DeviceError } from './deviceError';
 import { sendCommand } from './sendCommand';
 
 const MAX_CLOCK_READ_COUNT = 3;
+const MAX_CLOCK_ROUND_TRIP_MS = 2000;
 
 /**
  * An authenticated device, with one method for each command. `connectDevice` creates it.
@@ -77,18 +79,20 @@ export class DeviceClient {
     /**
      * Returns the device's clock, which it read between the phone times `requestedAtMs` and `respondedAtMs`.
      *
-     * The response to a resent request may answer either attempt, so the read is repeated until one needs no resend.
-     * If three in a row need one, the interval spans all attempts of the last.
+     * A resend or a suspension of the app widens that interval, which would hide a drift of the same size. The read is
+     * therefore repeated until one takes at most 2 s, and rejects with `device_busy` when three in a row take longer.
      */
     async readClock({ signal } = {}) {
-        let response;
-        let readCount = 0;
-        do {
-            response = await sendCommand(this.#link, COMMAND.CLOCK_READ, EMPTY_PAYLOAD, signal);
-            readCount += 1;
-        } while (response.wasResent && readCount < MAX_CLOCK_READ_COUNT);
-        const { payload, requestedAtMs, respondedAtMs } = response;
-        return { ...decodeClockReadResponse(payload), requestedAtMs, respondedAtMs };
+        for (let readCount = 0; readCount < MAX_CLOCK_READ_COUNT; readCount += 1) {
+            const response = await sendCommand(this.#link, COMMAND.CLOCK_READ, EMPTY_PAYLOAD, signal);
+            const { payload, requestedAtMs, respondedAtMs } = response;
+            // The difference is negative after the phone's clock was set back.
+            if (Math.abs(respondedAtMs - requestedAtMs) <= MAX_CLOCK_ROUND_TRIP_MS) {
+                return { ...decodeClockReadResponse(payload), requestedAtMs, respondedAtMs };
+            }
+        }
+        const message = `${MAX_CLOCK_READ_COUNT} clock reads each took over ${MAX_CLOCK_ROUND_TRIP_MS} ms`;
+        throw new DeviceError('device_busy', message);
     }
 
     /** @param {() => { unixSeconds: number, utcOffsetMinutes: number }} getTime Called for each attempt. */

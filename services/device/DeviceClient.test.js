@@ -107,13 +107,19 @@ describe('clock', () => {
         expect(Math.abs(unixSeconds * 1000 - requestedAtMs)).toBeLessThan(1000);
     });
 
-    test('reports an interval that contains the reading when every read is resent', async () => {
+    test.each([60_000, -60_000])('repeats a read during which the phone clock moves by %i ms', async (jumpMs) => {
+        const clockReading = client.readClock();
+        jest.setSystemTime(Date.now() + jumpMs);
+
+        const { requestedAtMs, respondedAtMs } = await runUntilSettled(clockReading);
+
+        expect(Math.abs(respondedAtMs - requestedAtMs)).toBeLessThanOrEqual(90);
+    });
+
+    test('rejects when every read is too slow to measure a drift', async () => {
         device.setResponseDelay(2500);
 
-        const { unixSeconds, requestedAtMs, respondedAtMs } = await runUntilSettled(client.readClock());
-
-        expect(unixSeconds).toBeGreaterThanOrEqual(Math.floor(requestedAtMs / 1000));
-        expect(unixSeconds).toBeLessThanOrEqual(respondedAtMs / 1000);
+        await expect(runUntilSettled(client.readClock())).rejects.toMatchObject({ code: 'device_busy' });
     });
 
     test('a clock set that is resent twice carries the current time', async () => {
