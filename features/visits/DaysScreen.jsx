@@ -28,7 +28,7 @@ export default function DaysScreen() {
                 <ListRow
                     icon={CalendarDays}
                     title={formatRelativeDay(parseISO(day), nowMs)}
-                    subtitle={`${t('visits.visitCount', { count: visits.length })} · ${describeAttentionCount(visits, t)}`}
+                    subtitle={`${t('visits.visitCount', { count: visits.length })}\n${describeAttentionCount(visits, t)}`}
                     onPress={() => router.navigate(`/days/${day}`)}
                 />
             </ListGroup>

@@ -124,7 +124,7 @@ const FINDING_DESCRIBERS = {
         }),
     }),
     clockDrift: ({ driftS }, { t, formatters }) => ({
-        title: t('clock.driftWarning'),
+        title: t('visits.findings.clockDrift'),
         message: `${describeDrift(driftS, { t, ...formatters })}.`,
     }),
 };

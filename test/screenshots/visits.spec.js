@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { MOTION_DURATION_MS } from '../../constants/layout';
 import { MAX_NOTE_LENGTH } from '../../features/visits/visit';
 
 const UNDER_PROTECTED_SERIAL = 'CP-230377';
@@ -88,6 +89,8 @@ test('a note and a report, with their failures', async ({ app, page, captureStat
     await expect(app.getText(t('report.preparing'))).toBeVisible();
     await captureState('visits-report-busy');
     await page.clock.resume();
+    await expect(app.getText(t('errors.unexpected.title'))).toBeVisible();
+    await page.waitForTimeout(MOTION_DURATION_MS);
     await captureState('visits-report-failed');
 });
 

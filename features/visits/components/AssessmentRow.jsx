@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,12 +9,29 @@ import ThemedText from '../../../components/ThemedText';
 import TouchTarget from '../../../components/TouchTarget';
 import { SPACING } from '../../../constants/layout';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
-import { hasShockHazard } from '../visitFindings';
+import { useFormatters } from '../../preferences/useFormatters';
+import { describeFinding, listFindings } from '../visitFindings';
 
-/** A row of a `ListGroup` with the assessment and the shock hazard of the optional `visit`. */
-export default function AssessmentRow({ title, subtitle, visit, onPress }) {
+const BADGE_FINDING_TYPES = ['underProtected', 'overProtected', 'notAssessed'];
+
+function FindingLine({ finding }) {
     const { t } = useTranslation();
+    const { tone, title } = describeFinding(finding, { t, formatters: useFormatters() });
+
+    return (
+        <View style={styles.finding}>
+            <ThemedIcon icon={finding.type === 'shockHazard' ? Zap : TriangleAlert} tone={tone} size={13} />
+            <ThemedText variant="caption" tone={tone} style={styles.findingText}>
+                {title}
+            </ThemedText>
+        </View>
+    );
+}
+
+/** A row of a `ListGroup` with the optional `visit`'s assessment and its most severe other finding. */
+export default function AssessmentRow({ title, subtitle, visit, onPress }) {
     const isCompact = useIsCompactLayout();
+    const finding = visit && listFindings(visit).find(({ type }) => !BADGE_FINDING_TYPES.includes(type));
     const Container = onPress ? TouchTarget : View;
 
     return (
@@ -23,14 +41,7 @@ export default function AssessmentRow({ title, subtitle, visit, onPress }) {
                 <ThemedText variant="caption" tone="textSecondary">
                     {subtitle}
                 </ThemedText>
-                {visit && hasShockHazard(visit) && (
-                    <View style={styles.hazard}>
-                        <ThemedIcon icon={Zap} tone="danger" size={13} />
-                        <ThemedText variant="caption" tone="danger" style={styles.hazardText}>
-                            {t('protection.shockHazard.title')}
-                        </ThemedText>
-                    </View>
-                )}
+                {finding && <FindingLine finding={finding} />}
             </View>
             <VisitBadge visit={visit} />
         </Container>
@@ -42,6 +53,6 @@ const styles = StyleSheet.create({
     compactRow: { flexDirection: 'column', alignItems: 'flex-start' },
     text: { maxWidth: '100%', gap: 1 },
     wideText: { flex: 1 },
-    hazard: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-    hazardText: { flexShrink: 1 },
+    finding: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+    findingText: { flexShrink: 1 },
 });

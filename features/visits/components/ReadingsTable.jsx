@@ -21,7 +21,7 @@ export default function ReadingsTable({ visit }) {
                 <View style={styles.label} />
                 {columns.map(({ title, reading }) => (
                     <View key={title} style={styles.value}>
-                        <ThemedText variant="caption" align="right">
+                        <ThemedText variant="small" align="right">
                             {title}
                         </ThemedText>
                         <ThemedText variant="small" tone="textSecondary" align="right">

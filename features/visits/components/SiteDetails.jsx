@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import AssessmentRow from './AssessmentRow';
 import FactRow from './FactRow';
 import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
 import ListGroup from '../../../components/ListGroup';
 import ConnectionFailure from '../../connection/components/ConnectionFailure';
 import { selectIsConnecting, useConnectionStore } from '../../connection/connectionStore';
@@ -25,6 +24,12 @@ export default function SiteDetails({ device, onForgetPress }) {
     return (
         <>
             {isCurrent && <ConnectionFailure />}
+            <Button
+                icon={isConnected ? Activity : Bluetooth}
+                label={isConnected ? t('visits.site.openLive') : t('visits.site.connect')}
+                isBusy={isCurrent && selectIsConnecting(connection)}
+                onPress={() => openDevice(device)}
+            />
             <ListGroup>
                 {visit && (
                     <AssessmentRow
@@ -37,15 +42,7 @@ export default function SiteDetails({ device, onForgetPress }) {
                 <FactRow label={t('configuration.fields.firmware')} value={device.firmwareVersion} />
                 <FactRow label={t('visits.site.lastConnection')} value={formatDateTime(device.lastSeenAt)} />
             </ListGroup>
-            <ButtonRow>
-                <Button variant="secondary" label={t('visits.forget.action')} onPress={onForgetPress} />
-                <Button
-                    icon={isConnected ? Activity : Bluetooth}
-                    label={isConnected ? t('visits.site.openLive') : t('visits.site.connect')}
-                    isBusy={isCurrent && selectIsConnecting(connection)}
-                    onPress={() => openDevice(device)}
-                />
-            </ButtonRow>
+            <Button variant="outline" size="medium" label={t('visits.forget.action')} onPress={onForgetPress} />
         </>
     );
 }

@@ -23,15 +23,16 @@ import { FINDING_TYPES, listFindings } from '../visitFindings';
 
 const CHART_BUCKET_COUNT = 160;
 
+/** Yields to the UI before decoding the records and again before summarizing them. */
 async function loadArchive(range, criteria, loadRecords) {
     const recordCount = range.endIndex - range.startIndex;
     let columns;
+    await waitMs(0);
     try {
         columns = await loadRecords(range.sessionId, range);
     } catch (error) {
         return { recordCount, state: getErrorCode(error) === 'archive_not_found' ? 'deleted' : 'unreadable' };
     }
-    // Lets the UI render and handle touches between two archives.
     await waitMs(0);
     const chartBounds = getChartBounds(columns);
     return {
