@@ -25,7 +25,9 @@ const INITIAL_READ_COUNT = 2;
 const countArbitrary = fc.constantFrom(1, 1, 1, 2, 2, 3, Infinity);
 
 const getRecoveryMs = ({ reconnectTimeoutMs = 0 }) => reconnectTimeoutMs;
-const getLinkFailureMs = (operation) => REQUEST_TIMEOUT_MS + RESPONSE_TIMEOUT_MS + getRecoveryMs(operation);
+// The response timeout runs only for the oldest pending request, so the timeouts of a window add up.
+const getWindowTimeoutMs = ({ maxPendingCount = 1 }) => maxPendingCount * REQUEST_TIMEOUT_MS;
+const getLinkFailureMs = (operation) => getWindowTimeoutMs(operation) + RESPONSE_TIMEOUT_MS + getRecoveryMs(operation);
 
 function getResendDelayMs(operation, { count }) {
     return count < 3 ? count * (RESPONSE_TIMEOUT_MS + MAX_EXCHANGE_MS) : getLinkFailureMs(operation);
@@ -66,7 +68,7 @@ export const FAULTS = {
             app.device.setFrameFaultRates(rates);
             scheduleAction(() => app.device.setFrameFaultRates({}), durationMs);
         },
-        getMaxDelayMs: (_operation, { durationMs }) => durationMs + REQUEST_TIMEOUT_MS,
+        getMaxDelayMs: (operation, { durationMs }) => durationMs + getWindowTimeoutMs(operation),
     },
     stalledWrites: {
         weight: 1,

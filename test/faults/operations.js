@@ -20,11 +20,13 @@ import { startConnection } from '../support/testEnvironment';
  * @property {(app: object, parameters: object) => Promise<string>} run Resolves with the name of the outcome.
  * @property {(app: object) => void} [cancel]
  * @property {number} [timeoutMs] Bounds the whole operation, whatever the link does.
+ * @property {number} [maxPendingCount] How many of its requests can be pending at once; 1 by default.
  * @property {number} [waitMs] How long a fault-free run waits besides its events.
  * @property {number} [busyTimeoutMs] The sum of the busy timeouts that can expire before the operation ends.
  * @property {number} [reconnectTimeoutMs] How long the operation waits for a lost link.
  */
 
+export const MAX_WINDOW_SIZE = 12;
 const LIVE_READING_COUNT = 4;
 const DOWNLOAD_STORAGE_EVENT_COUNT = 6;
 
@@ -85,6 +87,7 @@ export const OPERATIONS = {
         cancel: ({ live }) => live.getState().setPaused(true),
     },
     download: {
+        maxPendingCount: MAX_WINDOW_SIZE,
         // The second range crosses the boundary of a stored chunk.
         parameters: {
             recordCount: fc.oneof(
@@ -129,6 +132,7 @@ export const OPERATIONS = {
         run: async ({ clock }) => ((await clock.getState().setToPhoneTime()) ? 'ok' : clock.getState().writeError.code),
     },
     firmware: {
+        maxPendingCount: MAX_WINDOW_SIZE,
         // 2.3.1 is the device's initial version, so only the CRC distinguishes that image from the installed one.
         parameters: { version: fc.constantFrom('2.3.1', '2.4.0'), imageLength: fc.integer({ min: 1, max: 4000 }) },
         estimateEventCount: ({ imageLength }) => imageLength / FIRMWARE_CHUNK_LENGTH + 12,
