@@ -16,7 +16,7 @@ from sqlalchemy import URL, func, make_url, select
 from katovolt_server.accounts import NewAccount, create_account
 from katovolt_server.database import CONNECTION_TIMEOUT_SECONDS, open_database
 from katovolt_server.models import Account
-from katovolt_server.settings import DatabaseSettings
+from katovolt_server.settings import DatabaseSettings, SettingsError, load_settings
 
 TEST_LOGINS_PATH = Path(__file__).parents[1] / "testLogins.json"
 
@@ -24,7 +24,11 @@ cli = typer.Typer(pretty_exceptions_enable=False)
 
 
 def get_database_url() -> URL:
-    return make_url(DatabaseSettings().database_url.get_secret_value()).set(drivername="postgresql")
+    try:
+        settings = load_settings(DatabaseSettings)
+    except SettingsError as error:
+        sys.exit(str(error))
+    return make_url(settings.database_url.get_secret_value()).set(drivername="postgresql")
 
 
 def open_connection(url: URL) -> psycopg.Connection:
@@ -64,7 +68,8 @@ def prepare_database() -> None:
     except psycopg.Error as error:
         sys.exit(
             f"Cannot connect to PostgreSQL: {str(error).splitlines()[0]}\n"
-            "Start PostgreSQL, or set DATABASE_URL to postgresql://USER:PASSWORD@HOST:PORT/katovolt_dev."
+            "Start PostgreSQL, or set DATABASE_URL to postgresql://USER:PASSWORD@HOST:PORT/katovolt_dev.\n"
+            'If your system user has no role yet, run: sudo -u postgres createuser --createdb "$USER"'
         )
     alembic.command.upgrade(alembic.config.Config("alembic.ini"), "head")
     asyncio.run(add_test_logins())

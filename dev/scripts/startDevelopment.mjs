@@ -95,6 +95,9 @@ async function main() {
         previewPort: await requireFreePort({ variableName: 'PREVIEW_PORT', value: process.env.PREVIEW_PORT || 8081 }),
         databaseUrl: isTemporary ? getTemporaryDatabaseUrl() : getDatabaseUrl(),
     };
+    if (config.apiPort === config.previewPort) {
+        throw new Error(`API_PORT and PREVIEW_PORT are both ${config.apiPort}. Set one of them to another port.`);
+    }
     copyCanvasKit();
 
     // With these listeners a signal no longer ends this process before the temporary database is dropped.

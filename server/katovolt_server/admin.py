@@ -20,7 +20,7 @@ from katovolt_server.fields import NewPassword, normalize_username
 from katovolt_server.models import Account, Role
 from katovolt_server.passwords import hash_password
 from katovolt_server.sessions import revoke_account_sessions
-from katovolt_server.settings import DatabaseSettings
+from katovolt_server.settings import DatabaseSettings, SettingsError, load_settings
 
 cli = typer.Typer(
     help="Manage the Katovolt users in the database at DATABASE_URL.",
@@ -43,6 +43,8 @@ def register_command(command: Callable[..., Coroutine[Any, Any, None]]) -> Calla
     def run_command(**arguments: object) -> None:
         try:
             asyncio.run(command(**arguments))
+        except SettingsError as error:
+            exit_with_error(str(error))
         except ValidationError as error:
             exit_with_error("; ".join(f"{detail['loc'][0]}: {detail['msg']}" for detail in error.errors()))
         except DBAPIError as error:
@@ -55,7 +57,7 @@ def register_command(command: Callable[..., Coroutine[Any, Any, None]]) -> Calla
 
 @asynccontextmanager
 async def begin_transaction() -> AsyncIterator[AsyncSession]:
-    async with open_database(DatabaseSettings()) as database_factory, database_factory.begin() as database:
+    async with open_database(load_settings(DatabaseSettings)) as database_factory, database_factory.begin() as database:
         yield database
 
 

@@ -9,7 +9,6 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
-from pydantic import ValidationError
 from starlette.types import Lifespan
 from uvicorn.config import STARTUP_FAILURE
 
@@ -21,7 +20,7 @@ from katovolt_server.errors import ErrorCode
 from katovolt_server.middleware import BodyLimitMiddleware, NoStoreMiddleware
 from katovolt_server.passwords import HashingQueue
 from katovolt_server.routes import auth, health, me
-from katovolt_server.settings import Settings
+from katovolt_server.settings import Settings, SettingsError, load_settings
 
 logger = logging.getLogger(__name__)
 
@@ -42,19 +41,14 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     return api
 
 
-def load_settings() -> Settings:
-    try:
-        return Settings()
-    except ValidationError as error:
-        for detail in error.errors():
-            logger.critical("invalid setting %s: %s", str(detail["loc"][0]).upper(), detail["msg"])
-        # After any other exit status, `uvicorn --workers` restarts the worker indefinitely.
-        sys.exit(STARTUP_FAILURE)
-
-
 def create_app() -> FastAPI:
     """Return the configured application. Exit if a setting is missing or invalid."""
-    settings = load_settings()
+    try:
+        settings = load_settings(Settings)
+    except SettingsError as error:
+        logger.critical("invalid settings: %s", error)
+        # After any other exit status, `uvicorn --workers` restarts the worker indefinitely.
+        sys.exit(STARTUP_FAILURE)
 
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[dict[str, ServerContext]]:

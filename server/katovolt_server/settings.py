@@ -1,12 +1,17 @@
 """Configuration, read from environment variables."""
 
-from typing import Annotated
+from typing import Annotated, TypeVar
 
-from pydantic import PositiveInt, SecretStr, field_validator
+from pydantic import PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
+
+
+class SettingsError(Exception):
+    """An environment variable is missing or invalid."""
 
 
 class DatabaseSettings(BaseSettings):
@@ -21,8 +26,25 @@ class DatabaseSettings(BaseSettings):
     def select_driver(cls, database_url: SecretStr) -> SecretStr:
         scheme, _, address = database_url.get_secret_value().strip().partition("://")
         if scheme not in {"postgres", "postgresql", "postgresql+psycopg"}:
-            raise ValueError("DATABASE_URL must start with postgresql:// or postgres://")
+            raise ValueError("must start with postgresql:// or postgres://")
         return SecretStr(f"postgresql+psycopg://{address}")
+
+    @field_validator("database_url")
+    @classmethod
+    def reject_malformed_address(cls, database_url: SecretStr) -> SecretStr:
+        """The errors of SQLAlchemy and psycopg would quote the port or host, which can hold part of the password."""
+        try:
+            url = make_url(database_url.get_secret_value())
+        except ValueError:
+            raise ValueError(
+                "must have the form postgresql://USER:PASSWORD@HOST:PORT/NAME with a numeric PORT"
+            ) from None
+        if url.host and "@" in url.host:
+            raise ValueError("must have %40 in place of each @ in the password")
+        return database_url
+
+
+SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
 
 
 class Settings(DatabaseSettings):
@@ -42,7 +64,7 @@ class Settings(DatabaseSettings):
         value = signing_secret.get_secret_value()
         if len(value) < MIN_SECRET_LENGTH or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS:
             raise ValueError(
-                f"SIGNING_SECRET needs at least {MIN_SECRET_LENGTH} characters, {MIN_SECRET_DISTINCT_CHARACTERS} "
+                f"must have at least {MIN_SECRET_LENGTH} characters, {MIN_SECRET_DISTINCT_CHARACTERS} "
                 "of them distinct; generate one with `openssl rand -base64 48`"
             )
         return signing_secret
@@ -53,3 +75,12 @@ class Settings(DatabaseSettings):
         if isinstance(origins, list):
             return origins
         return [origin.rstrip("/") for origin in origins.replace(",", " ").split()]
+
+
+def load_settings(settings_class: type[SettingsType]) -> SettingsType:
+    """Read settings_class from the environment. Raise SettingsError, which names each invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        messages = [f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
+        raise SettingsError("; ".join(messages)) from None

@@ -1,9 +1,8 @@
 import pytest
-from pydantic import ValidationError
 from uvicorn.config import STARTUP_FAILURE
 
 from katovolt_server.app import create_app
-from katovolt_server.settings import DatabaseSettings
+from katovolt_server.settings import DatabaseSettings, SettingsError, load_settings
 
 
 @pytest.mark.parametrize("variable_name", ["SIGNING_SECRET", "DATABASE_URL"])
@@ -35,6 +34,19 @@ def test_postgresql_url_selects_psycopg(scheme):
     assert settings.database_url.get_secret_value() == "postgresql+psycopg://db.example/katovolt?sslmode=require"
 
 
-def test_url_of_another_database_system_is_rejected():
-    with pytest.raises(ValidationError, match="must start with postgresql://"):
-        DatabaseSettings(database_url="sqlite:///katovolt.db")
+@pytest.mark.parametrize(
+    ("url", "expected_message"),
+    [
+        ("mysql://admin:secret@db.example/katovolt", "must start with postgresql://"),
+        ("postgresql://admin:secret@db.example:PORT/katovolt", "numeric PORT"),
+        ("postgresql://admin:secret/katovolt", "numeric PORT"),
+        ("postgresql://admin:top@secret@db.example/katovolt", "%40"),
+    ],
+)
+def test_malformed_url_is_rejected_without_printing_the_password(monkeypatch, url, expected_message):
+    monkeypatch.setenv("DATABASE_URL", url)
+
+    with pytest.raises(SettingsError, match=f"DATABASE_URL: .*{expected_message}") as error:
+        load_settings(DatabaseSettings)
+
+    assert "secret" not in str(error.value)
