@@ -16,7 +16,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from katovolt_server.accounts import NewAccount, create_account, lock_account
 from katovolt_server.database import open_database
-from katovolt_server.fields import NewPassword, normalize_username
+from katovolt_server.fields import DisplayName, NewPassword, normalize_username
 from katovolt_server.models import Account, Role
 from katovolt_server.passwords import hash_password
 from katovolt_server.sessions import revoke_account_sessions
@@ -68,16 +68,20 @@ async def require_account(database: AsyncSession, username: str) -> Account:
     return account
 
 
+def validate_field(field_name: str, field_type: object, value: str) -> str:
+    try:
+        return TypeAdapter[str](field_type).validate_python(value)
+    except ValidationError as error:
+        exit_with_error(f"{field_name}: {error.errors()[0]['msg']}")
+
+
 def read_new_password() -> str:
     """Read a password from a hidden prompt or, when standard input is not a terminal, from its first line."""
     if sys.stdin.isatty():
         password = typer.prompt("Password", hide_input=True, confirmation_prompt=True)
     else:
         password = sys.stdin.readline().removeprefix("\ufeff").rstrip("\r\n")
-    try:
-        return TypeAdapter[str](NewPassword).validate_python(password)
-    except ValidationError as error:
-        exit_with_error(f"password: {error.errors()[0]['msg']}")
+    return validate_field("password", NewPassword, password)
 
 
 @register_command
@@ -108,6 +112,16 @@ async def list_users() -> None:
     username_width = max(len(username) for username, *_ in rows)
     for username, role, status, display_name in rows:
         typer.echo(f"{username:{username_width}}  {role:10}  {status:8}  {display_name}")
+
+
+@register_command
+async def set_name(username: str, display_name: str) -> None:
+    """Change the name that the app and its reports show for a user."""
+    display_name = validate_field("display_name", DisplayName, display_name)
+    async with begin_transaction() as database:
+        account = await require_account(database, username)
+        account.display_name = display_name
+    typer.echo(f"Set the name of {account.username} to {display_name}.")
 
 
 @register_command

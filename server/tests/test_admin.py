@@ -59,6 +59,16 @@ def test_list_users_prints_a_sorted_table():
     ]
 
 
+def test_set_name_applies_to_an_existing_session(client, auth_headers):
+    run_admin("set-name", USERNAME, " İzmit Ekibi ")
+
+    assert client.get("/me", headers=auth_headers).json()["user"]["displayName"] == "İzmit Ekibi"
+
+
+def test_set_name_rejects_a_blank_name():
+    assert "display_name: String should have at least 1" in run_admin("set-name", USERNAME, " ").stderr
+
+
 def test_set_role_applies_to_an_existing_session(client, auth_headers):
     run_admin("set-role", USERNAME.upper(), "engineer")
 
