@@ -7,7 +7,7 @@ import { isSessionRefusal } from '../../services/api/apiClient';
 import { AppError, getErrorInfo } from '../../utils/errors';
 import { createSelectorStore } from '../../utils/store';
 
-const SIGNED_OUT = { token: null, user: null, verifiedAt: null, expiresAt: null };
+const SIGNED_OUT = { token: null, user: null, expiresAt: null, isExpiryFinal: false };
 const SESSION_EXPIRED = { code: 'session_expired' };
 
 export const useAuthStore = createStoreHook('auth');
@@ -117,7 +117,7 @@ export function createAuthStore({ apiClient, secureStore, storage, crashReporter
                 // Responses can arrive out of order, and an older one must not restore a previous role.
                 if (get().token === token && refreshNumber > appliedRefreshNumber) {
                     appliedRefreshNumber = refreshNumber;
-                    set({ verifiedAt: status.verifiedAt, expiresAt: status.expiresAt });
+                    set({ expiresAt: status.expiresAt, isExpiryFinal: status.isExpiryFinal });
                     await repository.writeSession({ token, ...status }).catch(showError);
                     await runWhenInterruptible(token, () => set({ user: status.user }));
                 }

@@ -10,6 +10,8 @@ from pydantic.alias_generators import to_camel
 from katovolt_server.errors import ErrorCode
 from katovolt_server.fields import NewPassword, Password, Username
 from katovolt_server.models import LoginSession, Role
+from katovolt_server.sessions import calculate_expiry, calculate_max_expiry
+from katovolt_server.settings import Settings
 
 UtcDatetime = Annotated[AwareDatetime, AfterValidator(lambda value: value.astimezone(UTC).replace(microsecond=0))]
 
@@ -42,7 +44,18 @@ class User(ApiModel):
 
 class SessionResponse(ApiModel):
     expires_at: UtcDatetime = Field(description="When the session expires unless it is used again.")
+    is_expiry_final: bool = Field(description="Whether `expiresAt` is the maximum age, which no use can extend.")
     user: User
+
+    @classmethod
+    def from_session(cls, session: LoginSession, settings: Settings, **extra_fields: str) -> Self:
+        expires_at = calculate_expiry(session, settings)
+        return cls(
+            expires_at=expires_at,
+            is_expiry_final=expires_at == calculate_max_expiry(session, settings),
+            user=User.from_session(session),
+            **extra_fields,
+        )
 
 
 class LoginResponse(SessionResponse):

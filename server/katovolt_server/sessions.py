@@ -15,12 +15,17 @@ from katovolt_server.tokens import TokenClaims
 RENEWAL_INTERVAL = timedelta(minutes=1)
 
 
-def calculate_expiry(session: LoginSession, settings: Settings) -> datetime:
+def add_days(timestamp: datetime, day_count: int) -> datetime:
     # In the database's time zone, adding days would shift the result across a daylight saving change.
-    return min(
-        session.last_used_at.astimezone(UTC) + timedelta(days=settings.session_idle_days),
-        session.created_at.astimezone(UTC) + timedelta(days=settings.session_max_days),
-    )
+    return timestamp.astimezone(UTC) + timedelta(days=day_count)
+
+
+def calculate_max_expiry(session: LoginSession, settings: Settings) -> datetime:
+    return add_days(session.created_at, settings.session_max_days)
+
+
+def calculate_expiry(session: LoginSession, settings: Settings) -> datetime:
+    return min(add_days(session.last_used_at, settings.session_idle_days), calculate_max_expiry(session, settings))
 
 
 def create_session(database: AsyncSession, account: Account) -> LoginSession:

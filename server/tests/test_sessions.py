@@ -31,6 +31,13 @@ def test_use_does_not_extend_a_session_beyond_180_days(client, auth_headers, dat
     assert get_remaining_days(client.get("/me", headers=auth_headers)) == 5
 
 
+@pytest.mark.parametrize(("age_days", "expected"), [(149, False), (151, True)])
+def test_expiry_is_final_once_the_maximum_age_limits_it(client, auth_headers, database, age_days, expected):
+    backdate_sessions(database, age_days=age_days, idle_days=1)
+
+    assert client.get("/me", headers=auth_headers).json()["isExpiryFinal"] is expected
+
+
 @pytest.mark.parametrize(("age_days", "idle_days"), [(30, 30), (180, 0)])
 def test_session_expires_at_either_limit(client, auth_headers, database, age_days, idle_days):
     backdate_sessions(database, age_days=age_days, idle_days=idle_days)

@@ -5,12 +5,10 @@ import { AppError } from '../../utils/errors';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /**
- * Both timestamps are Unix milliseconds on the phone's clock.
- *
  * @typedef {object} SessionStatus
  * @property {Schemas['User']} user
- * @property {number} verifiedAt When the server confirmed the session.
- * @property {number} expiresAt
+ * @property {number} expiresAt Unix milliseconds on the phone's clock.
+ * @property {Schemas['SessionResponse']['isExpiryFinal']} isExpiryFinal
  */
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -54,9 +52,13 @@ function createResponseError({ status, data, headers }) {
  * @returns {SessionStatus}
  */
 function parseSessionStatus({ data, headers }) {
-    const verifiedAt = Date.now();
-    const serverTimeMs = Date.parse(headers.date) || verifiedAt;
-    return { user: data.user, verifiedAt, expiresAt: verifiedAt + Date.parse(data.expiresAt) - serverTimeMs };
+    const phoneTimeMs = Date.now();
+    const serverTimeMs = Date.parse(headers.date) || phoneTimeMs;
+    return {
+        user: data.user,
+        expiresAt: phoneTimeMs + Date.parse(data.expiresAt) - serverTimeMs,
+        isExpiryFinal: data.isExpiryFinal,
+    };
 }
 
 const isSessionResponse = ({ status, data }) =>

@@ -149,9 +149,20 @@ describe('session', () => {
         expect(screen.queryByText(/Offline access ends/)).toBeNull();
     });
 
+    test('Home offers renewal when the idle limit is shorter than the warning period', async () => {
+        const environment = await renderApp();
+        environment.server.sessionLifetimeMs = 3 * millisecondsInDay;
+
+        await returnToForeground(environment);
+
+        expect(screen.getByRole('button', { name: 'Renew now' })).toBeOnTheScreen();
+    });
+
     test('Home asks for a new sign-in when the session is near its maximum age', async () => {
         const environment = await renderApp();
-        environment.server.sessionLifetimeMs = millisecondsInDay;
+        const user = { role: 'engineer', displayName: 'Field Engineer' };
+        const data = { user, expiresAt: '2027-01-09T09:41:30+03:00', isExpiryFinal: true };
+        environment.server.network = { status: 200, data };
         await returnToForeground(environment);
 
         await pressButton(/sign out and in again before 9 Jan 2027 09:41/);

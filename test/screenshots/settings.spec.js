@@ -123,7 +123,8 @@ test('session expiry', async ({ app, page, captureState }) => {
 
     await page.route('**/me', async (route) => {
         const { user } = await (await route.fetch()).json();
-        await route.fulfill({ json: { user, expiresAt: new Date(Date.now() + 28 * millisecondsInDay) } });
+        const expiresAt = new Date(Date.now() + 28 * millisecondsInDay);
+        await route.fulfill({ json: { user, expiresAt, isExpiryFinal: true } });
     });
     await app.pressButton(app.t('auth.expiry.renew'));
     await expect(app.getText(app.t('auth.expiry.inDays', { count: 1 }))).toBeVisible();

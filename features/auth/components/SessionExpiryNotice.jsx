@@ -10,7 +10,7 @@ import { useNowMs } from '../../../hooks/useNowMs';
 import { useToastStore } from '../../../hooks/useStores';
 import { useFormatters } from '../../preferences/useFormatters';
 import { useAuthStore } from '../authStore';
-import { getExpiryWarning } from '../sessionExpiry';
+import { getWarningDayCount } from '../sessionExpiry';
 
 function RenewButton() {
     const { t } = useTranslation();
@@ -44,20 +44,19 @@ export default function SessionExpiryNotice() {
     const { t } = useTranslation();
     const router = useRouter();
     const { formatDateTime } = useFormatters();
-    const session = useAuthStore();
-    const warning = getExpiryWarning(session, useNowMs());
-    if (!warning) {
+    const { expiresAt, isExpiryFinal } = useAuthStore();
+    const dayCount = getWarningDayCount(expiresAt, useNowMs());
+    if (dayCount === null) {
         return null;
     }
 
-    const { dayCount, isRenewable } = warning;
-    const deadline = formatDateTime(session.expiresAt).replaceAll(' ', '\u00A0');
+    const deadline = formatDateTime(expiresAt).replaceAll(' ', '\u00A0');
     const noticeProps = {
         icon: CalendarClock,
         tone: 'warning',
         title: dayCount === 0 ? t('auth.expiry.today') : t('auth.expiry.inDays', { count: dayCount }),
     };
-    if (!isRenewable) {
+    if (isExpiryFinal) {
         const message = t('auth.expiry.signInMessage', { deadline });
         return <Notice {...noticeProps} message={message} onPress={() => router.navigate('/settings')} />;
     }

@@ -6,8 +6,8 @@ from katovolt_server.accounts import lock_account
 from katovolt_server.dependencies import Claims, Context, Database, Throttle
 from katovolt_server.error_responses import BODY_ERRORS, describe_errors
 from katovolt_server.errors import ApiError, ErrorCode
-from katovolt_server.schemas import LoginRequest, LoginResponse, User
-from katovolt_server.sessions import calculate_expiry, create_session, revoke_session
+from katovolt_server.schemas import LoginRequest, LoginResponse
+from katovolt_server.sessions import create_session, revoke_session
 from katovolt_server.tokens import TokenClaims, encode_token
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -37,11 +37,8 @@ async def log_in(body: LoginRequest, database: Database, throttle: Throttle, con
         session = create_session(database, account)
         await database.commit()
 
-    return LoginResponse(
-        token=encode_token(TokenClaims(account.id, session.id), context.settings.signing_secret),
-        expires_at=calculate_expiry(session, context.settings),
-        user=User.from_session(session),
-    )
+    token = encode_token(TokenClaims(account.id, session.id), context.settings.signing_secret)
+    return LoginResponse.from_session(session, context.settings, token=token)
 
 
 @router.post("/logout", status_code=204, responses=describe_errors(ErrorCode.INVALID_SESSION))

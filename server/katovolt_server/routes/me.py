@@ -5,8 +5,8 @@ from fastapi import APIRouter
 from katovolt_server.dependencies import Context, CurrentSession, Database, Throttle
 from katovolt_server.error_responses import BODY_ERRORS, SESSION_ERRORS, describe_errors
 from katovolt_server.errors import ApiError, ErrorCode
-from katovolt_server.schemas import PasswordChangeRequest, SessionResponse, User
-from katovolt_server.sessions import calculate_expiry, revoke_account_sessions
+from katovolt_server.schemas import PasswordChangeRequest, SessionResponse
+from katovolt_server.sessions import revoke_account_sessions
 
 router = APIRouter(prefix="/me", tags=["me"])
 
@@ -14,7 +14,7 @@ router = APIRouter(prefix="/me", tags=["me"])
 @router.get("", responses=describe_errors(*SESSION_ERRORS))
 async def read_session(session: CurrentSession, context: Context) -> SessionResponse:
     """Extend the session, and return its expiry with the user's current name and role."""
-    return SessionResponse(expires_at=calculate_expiry(session, context.settings), user=User.from_session(session))
+    return SessionResponse.from_session(session, context.settings)
 
 
 @router.post(
