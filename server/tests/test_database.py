@@ -33,6 +33,10 @@ def test_health_succeeds_while_the_database_is_reachable(client):
     assert (response.status_code, response.json()) == (200, {"status": "ok"})
 
 
+def test_health_accepts_a_head_request(client):
+    assert client.head("/health").status_code == 200
+
+
 def test_every_route_responds_503_during_an_outage(client, auth_headers, simulate_outage):
     with simulate_outage():
         responses = [

@@ -11,6 +11,7 @@ router = APIRouter(tags=["health"])
 
 
 @router.get("/health")
+@router.head("/health", include_in_schema=False)
 async def check_health(database: Database) -> HealthResponse:
     """Succeed when the accounts table is readable."""
     await database.execute(select(Account.id).limit(1))
