@@ -149,6 +149,16 @@ describe('session', () => {
         expect(screen.queryByText(/Offline access ends/)).toBeNull();
     });
 
+    test('a refused renewal is explained once, on Sign-in', async () => {
+        const environment = await renderApp();
+        await spendDaysOffline(environment, 26);
+        environment.server.network = { status: 403, data: { code: 'account_disabled' } };
+
+        await pressButton('Renew now');
+
+        expect(screen.getAllByText('Your account is disabled')).toHaveLength(1);
+    });
+
     test('Home offers renewal when the idle limit is shorter than the warning period', async () => {
         const environment = await renderApp();
         environment.server.sessionLifetimeMs = 3 * millisecondsInDay;

@@ -8,6 +8,7 @@ import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useToastStore } from '../../../hooks/useStores';
+import { isSessionRefusal } from '../../../services/api/apiClient';
 import { useFormatters } from '../../preferences/useFormatters';
 import { useAuthStore } from '../authStore';
 import { getWarningDayCount } from '../sessionExpiry';
@@ -22,7 +23,8 @@ function RenewButton() {
         setIsRenewing(true);
         const error = await refreshSession();
         setIsRenewing(false);
-        if (error) {
+        // Sign-in explains a refusal.
+        if (error && !isSessionRefusal(error)) {
             showError(error);
         }
     }
