@@ -88,7 +88,7 @@ test('change password', async ({ app, page, captureState }) => {
     await app.signIn();
     await app.openTab('settings');
     await getRow(page, app.t('settings.password.title')).click();
-    await captureState('settings-password');
+    await captureState('settings-password', { includeTablet: true });
     await submitPasswords({ new: 'short', repeat: 'other' });
     await captureState('settings-password-invalid');
     await submitPasswords({ current: 'not-the-password', new: 'a longer password', repeat: 'a longer password' });

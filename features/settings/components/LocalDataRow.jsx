@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import ClearDataButton from './ClearDataButton';
 import ListRow from '../../../components/ListRow';
-import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useFormatters } from '../../preferences/useFormatters';
 import { useClearDisabledReason } from '../useClearDisabledReason';
 import { useLocalDataUsage } from '../useLocalDataUsage';
@@ -15,7 +14,6 @@ export default function LocalDataRow() {
     const { t } = useTranslation();
     const router = useRouter();
     const { formatByteCount } = useFormatters();
-    const isCompact = useIsCompactLayout();
     const usage = useLocalDataUsage();
     const disabledReason = useClearDisabledReason();
     const size = formatByteCount(usage.byteCount);
@@ -27,7 +25,7 @@ export default function LocalDataRow() {
                     icon={Database}
                     title={t('settings.localData.title')}
                     subtitle={disabledReason ?? t('settings.localData.summary', { count: usage.archiveCount, size })}
-                    trailing={isCompact ? null : undefined}
+                    trailing={null}
                     onPress={() => router.navigate('/settings/local-data')}
                 />
             </View>
