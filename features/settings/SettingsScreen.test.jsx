@@ -155,6 +155,7 @@ describe('local data', () => {
         await pressButton('Clear local data');
         await pressButton('Delete from this phone');
         expect(screen.getByText('Local data cleared')).toBeOnTheScreen();
+        expect(screen.getByText('A new visit starts for the connected device.')).toBeOnTheScreen();
         expect(screen.getByTestId('local-data-deviceHistory')).toHaveTextContent(/0 kB0$/);
     });
 });

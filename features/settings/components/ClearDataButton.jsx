@@ -22,13 +22,15 @@ export default function ClearDataButton({ usage, ...buttonProps }) {
     const { showToast, showError } = useToastStore();
     const clearAllData = useLocalDataStore((state) => state.clearAllData);
     const isClearing = useConnectionStore(selectIsClearing);
+    const isConnected = useConnectionStore((state) => state.client !== null);
     const disabledReason = useClearDisabledReason();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
     async function clearData() {
         try {
             await clearAllData();
-            showToast({ type: 'success', title: t('settings.clear.done') });
+            const message = isConnected ? t('settings.clear.newVisit') : undefined;
+            showToast({ type: 'success', title: t('settings.clear.done'), message });
         } catch (error) {
             showError(error);
         }
