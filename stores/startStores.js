@@ -5,8 +5,7 @@ import { getErrorInfo } from '../utils/errors';
 const SESSION_CHECK_INTERVAL_MS = 60_000;
 
 /** Brings the state that can change while the app is away up to date. */
-function refreshExternalState({ auth, bluetooth }) {
-    bluetooth.getState().refreshState();
+function refreshExternalState({ auth }) {
     auth.getState().refreshSession();
     checkSession(auth);
 }
@@ -31,7 +30,7 @@ export async function loadStores(stores, { asyncStorage, crashReporter }) {
 }
 
 /** Loads the stores and feeds them the system's events. Returns the function that ends all their activity. */
-export function startStores(stores, { appState, transport, asyncStorage, crashReporter }) {
+export function startStores(stores, { appState, asyncStorage, crashReporter }) {
     const { lifecycle, auth, bluetooth, connection, scan } = stores;
     const unsubscribeAppState = appState.subscribe((isActive) => {
         lifecycle.setState({ isActive });
@@ -39,13 +38,13 @@ export function startStores(stores, { appState, transport, asyncStorage, crashRe
             refreshExternalState(stores);
         }
     });
-    const unsubscribeTransport = transport.onStateChange(() => bluetooth.getState().refreshState());
+    const stopBluetoothMonitoring = bluetooth.getState().startMonitoring();
     const sessionTimerId = setInterval(() => checkSession(auth), SESSION_CHECK_INTERVAL_MS);
     loadStores(stores, { asyncStorage, crashReporter });
 
     return function stopStores() {
         unsubscribeAppState();
-        unsubscribeTransport();
+        stopBluetoothMonitoring();
         clearInterval(sessionTimerId);
         scan.getState().resetScan();
         connection.getState().resetConnection();

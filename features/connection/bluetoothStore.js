@@ -3,12 +3,32 @@ import { createSelectorStore } from '../../utils/store';
 
 export const useBluetoothStore = createStoreHook('bluetooth');
 
-export function createBluetoothStore({ transport, showError }) {
+export function createBluetoothStore({ transport, showError, lifecycle, auth }) {
     let latestRefreshId = 0;
 
-    return createSelectorStore((set, get) => ({
+    const store = createSelectorStore((set, get) => ({
         /** @type {import('../../services/ble/transport').BluetoothState | null} Null until the first result. */
         state: null,
+
+        /**
+         * Keeps `state` current while a user is signed in, and returns the function that stops that. iOS shows its
+         * permission prompt at the transport's first use, which therefore must not be on Sign-in.
+         */
+        startMonitoring() {
+            let stopListening = null;
+            const unsubscribeAuth = auth.subscribe(
+                ({ user }) => user !== null,
+                (isSignedIn) => {
+                    stopListening?.();
+                    stopListening = isSignedIn ? startListening() : null;
+                },
+                { fireImmediately: true },
+            );
+            return () => {
+                unsubscribeAuth();
+                stopListening?.();
+            };
+        },
 
         async refreshState() {
             latestRefreshId += 1;
@@ -28,4 +48,19 @@ export function createBluetoothStore({ transport, showError }) {
 
         openSettings: (state) => transport.openSettings(state).catch(showError),
     }));
+
+    function startListening() {
+        const { refreshState } = store.getState();
+        const unsubscribers = [
+            transport.onStateChange(refreshState),
+            lifecycle.subscribe(
+                ({ isActive }) => isActive,
+                (isActive) => isActive && refreshState(),
+            ),
+        ];
+        refreshState();
+        return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    }
+
+    return store;
 }
