@@ -23,7 +23,7 @@ export default function AppProviders({ adapters, children }) {
         <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <KeyboardProvider>
-                    <AdaptersContext value={adapters}>
+                    <AdaptersContext value={dependencies}>
                         <StoresContext value={stores}>
                             <I18nextProvider i18n={i18n}>
                                 <PreferencesProvider>

@@ -28,8 +28,9 @@ export default function Button({ label, icon, variant = 'primary', size = 'large
     const tone = disabled ? 'textSecondary' : LABEL_TONES[variant];
     const isSmall = size === 'small';
 
+    // Without a label and an explicit `aria-busy={false}`, Android keeps "busy" as the button's description.
     return (
-        <TouchTarget disabled={disabled || isBusy} aria-busy={isBusy} {...targetProps}>
+        <TouchTarget disabled={disabled || isBusy} aria-label={label} aria-busy={Boolean(isBusy)} {...targetProps}>
             <View style={[styles.surface, styles[size], styles[disabled ? 'secondary' : variant]]}>
                 {variant === 'primary' && !disabled && (
                     <LinearGradient {...GRADIENTS.primaryButton} style={StyleSheet.absoluteFill} />

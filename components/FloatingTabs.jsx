@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import ThemedIcon from './ThemedIcon';
@@ -12,6 +12,9 @@ import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useTabBarInsets } from '../hooks/useTabBarInsets';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 import { applyOpacity } from '../utils/color';
+
+// iOS has no trait for `tablist` or `tab`. VoiceOver announces a tab and its position only inside a `tabbar`.
+const BAR_ROLE_PROPS = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 function getTabTone({ isSelected, disabledReason }) {
     if (isSelected) {
@@ -70,7 +73,7 @@ export default function FloatingTabs({ tabs }) {
                 locations={[0, 0.45]}
                 style={[StyleSheet.absoluteFill, styles.fade]}
             />
-            <View role="tablist" style={styles.bar}>
+            <View {...BAR_ROLE_PROPS} collapsable={false} style={styles.bar}>
                 {tabs.map((tab) => (
                     <Tab key={tab.key} tab={tab} />
                 ))}

@@ -11,8 +11,9 @@ import { Platform, StyleSheet } from 'react-native';
  * @property {'dark' | 'light'} colorScheme
  * @property {string} accentColor
  * @property {string} accessibilityLabel
- * @property {(date: Date) => void} onChange Receives a time within the chosen local day.
- * @property {() => void} onDismiss
+ * @property {(date: Date) => void} onChange Receives a time within the chosen local day. iOS also calls it for each turn
+ *     of its month or year wheel.
+ * @property {() => void} onDismiss The picker has closed, with or without a change.
  */
 
 function InlineCalendar({ language, colorScheme, onChange, ...pickerProps }) {
@@ -31,7 +32,12 @@ function InlineCalendar({ language, colorScheme, onChange, ...pickerProps }) {
 
 /** Uses the imperative API, because the library's component resets the dialog whenever a callback prop changes. */
 function CalendarDialog({ value, minimumDate, maximumDate, onChange, onDismiss }) {
-    const handleResult = useEffectEvent((date) => (date ? onChange(date) : onDismiss()));
+    const handleResult = useEffectEvent((date) => {
+        if (date) {
+            onChange(date);
+        }
+        onDismiss();
+    });
     const openDialog = useEffectEvent((onResult) =>
         DateTimePickerAndroid.open({
             mode: 'date',
@@ -65,7 +71,7 @@ function CalendarDialog({ value, minimumDate, maximumDate, onChange, onDismiss }
 
 /**
  * An inline calendar on iOS, and on Android the system dialog, which uses the system's language. Mount it while a date
- * is being chosen, and unmount it on either callback.
+ * is being chosen, and unmount it on `onDismiss`.
  *
  * @param {DatePickerProps} props
  */

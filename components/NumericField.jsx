@@ -1,15 +1,18 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput } from 'react-native';
 
 import ThemedText from './ThemedText';
 import { RADIUS, SIZE } from '../constants/layout';
-import { FONT_FAMILY, MAX_FONT_SCALE } from '../constants/typography';
-import { createStylesHook, useTheme } from '../hooks/useTheme';
+import { FONT_FAMILY } from '../constants/typography';
+import { createStylesHook } from '../hooks/useTheme';
+import { useThemedInputProps } from '../hooks/useThemedInputProps';
 
 /** A right-aligned number input with its unit. */
 export default function NumericField({ unit, width, isChanged, isInvalid, ...inputProps }) {
+    const { t } = useTranslation();
     const styles = useStyles();
-    const { colors, colorScheme } = useTheme();
+    const themedProps = useThemedInputProps();
     const inputRef = useRef(null);
     const [isFocused, setIsFocused] = useState(false);
 
@@ -28,12 +31,11 @@ export default function NumericField({ unit, width, isChanged, isInvalid, ...inp
             <TextInput
                 ref={inputRef}
                 selectTextOnFocus
-                // An iOS number pad has no return key; this adds a Done button above it.
                 returnKeyType="done"
+                // An iOS number pad has no return key. The default label of the button above it is always English.
+                inputAccessoryViewButtonLabel={t('common.done')}
                 autoComplete="off"
-                cursorColor={colors.accent}
-                keyboardAppearance={colorScheme}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                {...themedProps}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
                 style={styles.input}

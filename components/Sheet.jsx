@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,7 +8,9 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ThemedText from './ThemedText';
+import Toast from './Toast';
 import { CENTERED_COLUMN, MOTION_DURATION_MS, RADIUS, SPACING } from '../constants/layout';
+import { useSheetRegistration } from '../hooks/useOpenSheets';
 import { createStylesHook } from '../hooks/useTheme';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -18,7 +21,9 @@ const TIMING = { duration: MOTION_DURATION_MS };
  * `children` scroll, and the `footer` buttons stay visible. iOS presents one modal at a time, so a flow with several
  * steps changes the content of one sheet.
  */
-export default function Sheet({ isOpen, onClose, title, message, footer, children }) {
+export default function Sheet({ isOpen: isRequested, onClose, title, message, footer, children }) {
+    // When its screen loses focus, a modal stays over the next screen on iOS, and closes without an event on Android.
+    const isOpen = useIsFocused() && isRequested;
     const { t } = useTranslation();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
@@ -28,6 +33,8 @@ export default function Sheet({ isOpen, onClose, title, message, footer, childre
     if (isOpen && !isPresented) {
         setIsPresented(true);
     }
+
+    useSheetRegistration(isOpen);
 
     useEffect(() => {
         offsetY.set(withTiming(isOpen ? 0 : windowHeight, TIMING));
@@ -73,6 +80,7 @@ export default function Sheet({ isOpen, onClose, title, message, footer, childre
                     behavior="padding"
                     style={[styles.frame, { paddingTop: insets.top + SPACING.gap }]}
                 >
+                    <View style={styles.toastArea}>{isOpen && <Toast />}</View>
                     <Animated.View
                         onAccessibilityEscape={onClose}
                         style={[styles.panel, { paddingBottom: Math.max(insets.bottom, SPACING.gutter) }, panelStyle]}
@@ -102,6 +110,7 @@ const useStyles = createStylesHook((colors) => ({
     closingWindow: { pointerEvents: 'none' },
     backdrop: { flex: 1, backgroundColor: colors.backdrop },
     frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    toastArea: { marginHorizontal: SPACING.gutter, bottom: SPACING.gap, pointerEvents: 'box-none' },
     panel: {
         ...CENTERED_COLUMN,
         flexShrink: 1,

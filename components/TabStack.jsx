@@ -2,5 +2,6 @@ import { Stack } from 'expo-router';
 
 /** The layout of a tab that has detail screens. Each screen draws its own header. */
 export default function TabStack() {
-    return <Stack screenOptions={{ headerShown: false }} />;
+    // From iOS 26 a rightward drag anywhere goes back by default, even on a chart. The edge swipe remains.
+    return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
 }

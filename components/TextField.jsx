@@ -4,13 +4,15 @@ import { TextInput, View } from 'react-native';
 import ThemedIcon from './ThemedIcon';
 import ThemedText from './ThemedText';
 import { RADIUS, SIZE, SPACING } from '../constants/layout';
-import { FONT_FAMILY, MAX_FONT_SCALE } from '../constants/typography';
+import { FONT_FAMILY } from '../constants/typography';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
+import { useThemedInputProps } from '../hooks/useThemedInputProps';
 
 /** A text input whose `label` is its placeholder while it is empty, and stays above the text afterwards. */
 export default function TextField({ label, icon, trailing, errorText, hint, onBlur, ...inputProps }) {
     const styles = useStyles();
-    const { colors, colorScheme } = useTheme();
+    const { colors } = useTheme();
+    const themedProps = useThemedInputProps();
     const [isFocused, setIsFocused] = useState(false);
     const hasText = inputProps.value !== '';
     const helperText = errorText || hint;
@@ -42,9 +44,7 @@ export default function TextField({ label, icon, trailing, errorText, hint, onBl
                         accessibilityHint={helperText}
                         placeholder={label}
                         placeholderTextColor={colors.textSecondary}
-                        cursorColor={colors.accent}
-                        keyboardAppearance={colorScheme}
-                        maxFontSizeMultiplier={MAX_FONT_SCALE}
+                        {...themedProps}
                         onFocus={() => setIsFocused(true)}
                         onBlur={handleBlur}
                         style={[styles.input, hasText && styles.filledInput, inputProps.multiline && styles.textArea]}

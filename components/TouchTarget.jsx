@@ -8,13 +8,15 @@ const PRESSED_OPACITY = 0.6;
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** The base of every control: at least 48 × 48, and dimmed while pressed. */
-export default function TouchTarget({ role = 'button', style, ...pressableProps }) {
+export default function TouchTarget({ role = 'button', disabled, style, ...pressableProps }) {
     const opacity = useSharedValue(1);
     const pressedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
     return (
         <AnimatedPressable
             role={role}
+            // Android re-enables the native view only for an explicit `false`.
+            disabled={Boolean(disabled)}
             onPressIn={() => opacity.set(PRESSED_OPACITY)}
             onPressOut={() => opacity.set(withTiming(1, { duration: MOTION_DURATION_MS }))}
             style={[styles.target, style, pressedStyle]}

@@ -25,6 +25,13 @@ export default function BrowserDatePicker({
     onChange,
     onDismiss,
 }) {
+    function handleChange({ target }) {
+        if (target.validity.valid) {
+            onChange(parseISO(target.value));
+            onDismiss();
+        }
+    }
+
     return (
         <input
             type="date"
@@ -34,7 +41,7 @@ export default function BrowserDatePicker({
             defaultValue={formatInputValue(value)}
             min={formatInputValue(minimumDate ?? EARLIEST_DATE)}
             max={formatInputValue(maximumDate ?? LATEST_DATE)}
-            onChange={({ target }) => target.validity.valid && onChange(parseISO(target.value))}
+            onChange={handleChange}
             onKeyDown={({ key }) => key === 'Escape' && onDismiss()}
             style={{ ...inputStyle, colorScheme, accentColor, borderColor: accentColor, outlineColor: accentColor }}
         />

@@ -9,5 +9,7 @@ export function createBrowserAdapters() {
         files: browserFiles,
         printer: browserPrinter,
         DatePicker: BrowserDatePicker,
+        // react-native-web has no `Appearance.setColorScheme`, and a page cannot theme the browser's dialogs.
+        setColorScheme() {},
     };
 }

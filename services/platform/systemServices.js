@@ -2,14 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance, AppState } from 'react-native';
 
 /** `AppState` can be `unknown` at launch, which counts as active. */
 function isActiveState(state) {
     return state !== 'background' && state !== 'inactive';
 }
 
-/** The operating system services that need no stand-in. */
+/** The operating system services that every entry point uses. An adapter of the same name replaces one. */
 export const systemServices = {
     asyncStorage: AsyncStorage,
 
@@ -31,6 +32,14 @@ export const systemServices = {
         async deactivate(tag) {
             await Promise.allSettled([deactivateKeepAwake(tag)]);
         },
+    },
+
+    /** Sets the scheme of native dialogs, pickers and the iOS keyboard to `dark`, `light` or `system`. */
+    setColorScheme: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+
+    /** Sets the colour that shows behind screen transitions and the keyboard. Best effort: it never rejects. */
+    async setRootViewColor(color) {
+        await Promise.allSettled([setBackgroundColorAsync(color)]);
     },
 
     createUuid: () => randomUUID(),

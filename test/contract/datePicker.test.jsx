@@ -37,12 +37,13 @@ if (Platform.OS === 'ios') {
         });
     });
 
-    test('reports the tapped date', () => {
-        const { onChange } = renderPicker();
+    test('reports a changed date without closing', () => {
+        const { onChange, onDismiss } = renderPicker();
 
         screen.getByLabelText('Başlangıç tarihi').props.onChange({ nativeEvent: { timestamp: CHOSEN_DATE.getTime() } });
 
         expect(onChange).toHaveBeenCalledWith(CHOSEN_DATE);
+        expect(onDismiss).not.toHaveBeenCalled();
     });
 } else {
     beforeEach(() => {
@@ -63,6 +64,14 @@ if (Platform.OS === 'ios') {
         await act(() => fakeAndroidDatePicker.confirmDate(CHOSEN_DATE));
 
         expect(onChange).toHaveBeenCalledWith(CHOSEN_DATE);
+    });
+
+    test('reports that the dialog has closed after a confirmation', async () => {
+        const { onDismiss } = renderPicker();
+
+        await act(() => fakeAndroidDatePicker.confirmDate(CHOSEN_DATE));
+
+        expect(onDismiss).toHaveBeenCalledTimes(1);
     });
 
     test('reports a dismissal without a change', async () => {

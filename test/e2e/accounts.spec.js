@@ -44,7 +44,7 @@ test('after a password change, only the new password signs in', async ({ app, pa
 
     await page.getByRole('button', { name: 'Change password' }).click();
     await page.getByLabel('Current password').fill(password);
-    await page.getByLabel('New password').fill(newPassword);
+    await page.getByLabel('New password', { exact: true }).fill(newPassword);
     await page.getByLabel('Repeat password').fill(newPassword);
     await app.pressButton('Save new password');
     await app.pressButton('Password changed');

@@ -6,6 +6,7 @@ import ValueTransition from './ValueTransition';
 import Notice from '../../../components/Notice';
 import ThemedText from '../../../components/ThemedText';
 import { RADIUS, SPACING } from '../../../constants/layout';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useHaptic } from '../../../hooks/useHaptic';
 import { createStylesHook } from '../../../hooks/useTheme';
 import { useFormatters } from '../../preferences/useFormatters';
@@ -18,11 +19,13 @@ export default function WriteReview({ review: { changes, cycleWarning } }) {
     const styles = useStyles();
     const formatters = useFormatters();
     useHaptic(cycleWarning && 'warning');
+    useAnnouncement(cycleWarning && t(`configuration.cycleWarnings.${cycleWarning}.title`));
 
     return (
         <>
             {cycleWarning && (
                 <Notice
+                    accessible
                     role="alert"
                     icon={TriangleAlert}
                     tone={CYCLE_WARNING_TONES[cycleWarning]}

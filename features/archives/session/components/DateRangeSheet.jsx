@@ -42,7 +42,6 @@ export default function DateRangeSheet({ isOpen, limits, initialRange, onApply, 
 
     function selectDate(date) {
         setRange(setRangeLimit(range, editedLimitName, date));
-        setEditedLimitName(null);
     }
 
     return (
