@@ -3,29 +3,27 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { files } from './files';
+import { PICKED_URIS, setNextPickedAsset } from '../../test/fakes/fakeExpoDocumentPicker';
+import { getLastSharedFile } from '../../test/fakes/fakeExpoSharing';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => jest.requireActual('../../test/fakes/fakeExpoDocumentPicker'));
+jest.mock('expo-sharing', () => jest.requireActual('../../test/fakes/fakeExpoSharing'));
 
 const HOUR_MS = 60 * 60 * 1000;
-const IOS_URI = 'file:///app/tmp/Inbox/FW%20g%C3%BCncel.BIN';
-const ANDROID_URI = 'content://com.android.providers.downloads.documents/document/msf%3A42';
+const { ios: IOS_URI, android: ANDROID_URI } = PICKED_URIS;
 
 function listCachedFiles(directory = Paths.cache) {
     return directory.list().flatMap((entry) => (entry instanceof Directory ? listCachedFiles(entry) : [entry]));
 }
 
 function pickAsset(asset) {
-    const file = new File(asset.uri);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(Uint8Array.of(1, 2, 3));
-    getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ name: 'FW güncel.BIN', size: 3, ...asset }] });
+    setNextPickedAsset({ name: 'FW güncel.BIN', bytes: Uint8Array.of(1, 2, 3), ...asset });
     return files.pickFile();
 }
 
 async function shareCsv(options) {
     await files.shareTextFile({ fileName: 'archive.csv', mimeType: 'text/csv', chunks: ['a'], ...options });
-    return new File(shareAsync.mock.lastCall[0]);
+    return getLastSharedFile();
 }
 
 afterEach(async () => {

@@ -4,9 +4,10 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { printer } from './printer';
+import { getLastSharedFile } from '../../test/fakes/fakeExpoSharing';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => jest.requireActual('../../test/fakes/fakeExpoSharing'));
 
 const REPORT = { html: '<p>Report</p>', fileName: 'visit.pdf' };
 const OUTPUT_URI = new File(Paths.cache, 'Print/output.pdf').uri;
@@ -24,7 +25,7 @@ test('moves the PDF to the given name and shares it', async () => {
     expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/\/visit\.pdf$/), {
         mimeType: 'application/pdf',
     });
-    expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(true);
+    expect(getLastSharedFile().exists).toBe(true);
     expect(new File(OUTPUT_URI).exists).toBe(false);
 });
 

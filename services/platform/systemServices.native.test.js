@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { systemServices } from './systemServices';
 
 jest.mock('expo-crypto', () => jest.requireActual('../../test/fakes/fakeExpoCrypto'));
-jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake', () => jest.requireActual('../../test/fakes/fakeExpoKeepAwake'));
 
 test('reports the inactive and background states as not active', () => {
     const listener = jest.fn();

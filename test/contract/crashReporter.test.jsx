@@ -2,6 +2,7 @@ import { render } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
 import { fakeCrashlytics, recordError, resetFakeCrashlytics, setAttribute } from '../fakes/fakeCrashlytics';
+import { emitUnhandledRejection, installFakeHermes } from '../fakes/fakeHermes';
 import { createCancellationError, waitMs } from '../../utils/abort';
 import { AppError } from '../../utils/errors';
 import { createCrashReporter } from '../../services/platform/crashReporter';
@@ -10,7 +11,6 @@ jest.mock('@react-native-firebase/crashlytics', () => jest.requireActual('../fak
 
 const PRIVATE_MESSAGE = 'invalid sample\nonMv -950 at Gebze';
 const handleDefaultError = jest.fn();
-const enablePromiseRejectionTracker = jest.fn();
 
 async function readReports() {
     await waitMs(0);
@@ -21,7 +21,7 @@ beforeEach(() => {
     jest.clearAllMocks();
     resetFakeCrashlytics();
     ErrorUtils.setGlobalHandler(handleDefaultError);
-    globalThis.HermesInternal = { enablePromiseRejectionTracker };
+    installFakeHermes();
 });
 
 test('records the code and stack frames with the device serial', async () => {
@@ -60,7 +60,7 @@ test('does not record a cancellation', async () => {
 test.each([
     ['a fatal error', true, (error) => ErrorUtils.reportFatalError(error)],
     ['a non-fatal error', false, (error) => ErrorUtils.reportError(error)],
-    ['an unhandled rejection', false, (error) => enablePromiseRejectionTracker.mock.lastCall[0].onUnhandled(1, error)],
+    ['an unhandled rejection', false, emitUnhandledRejection],
 ])('reports %s without its message', async (description, isFatal, raiseError) => {
     createCrashReporter();
 

@@ -20,7 +20,7 @@ const ADAPTER_STATES = {
 
 NativeModules.BlePlx = {
     ...Object.fromEntries(EVENT_NAMES.map((name) => [name, name])),
-    createClient() {},
+    createClient: jest.fn(),
     addListener() {},
     removeListeners() {},
 };
