@@ -21,6 +21,12 @@ test('setting the clock', async ({ app, captureState }) => {
     await captureState('clock-set-failed');
 
     await app.callDevice(SERIAL, 'clearFaults');
+    await app.callDevice(SERIAL, 'dropNextResponse', { command: COMMAND.CLOCK_SET, count: 3 });
+    await app.pressButton(t('clock.set'));
+    await app.pressButton(t('connection.reconnect'));
+    await expect(app.getText(t('errors.clock_unverified.title'))).toBeVisible();
+    await captureState('clock-unverified');
+
     await app.pressButton(t('clock.set'));
     await expect(app.getText(t('clock.synchronized'))).toBeVisible();
     await captureState('clock-synchronized');
@@ -36,12 +42,14 @@ test('a technician reads a clock that restarted from 1970', async ({ app, captur
     });
     await forceStatus(app, STATUS.BUSY, COMMAND.CLOCK_READ);
     await openDeviceSection(app, 'clock', { role: 'technician', serial: SERIAL });
-    await captureState('clock-loading');
     await expect(app.getText(t('errors.device_busy.title'))).toBeVisible({ timeout: 20_000 });
     await captureState('clock-read-failed');
+    await app.pressButton(t('common.tryAgain'));
+    await captureState('clock-loading');
 
     await app.callDevice(SERIAL, 'clearFaults');
-    await app.pressButton(t('common.tryAgain'));
+    // The next connection reads the clock, whether or not the retry has timed out.
+    await app.callDevice(SERIAL, 'dropLink');
     await expect(app.getText(t('clock.denied.title'))).toBeVisible();
     await captureState('clock-technician');
 });

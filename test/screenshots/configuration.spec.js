@@ -17,6 +17,12 @@ async function openConfiguration(app, role) {
     await app.openTab('device');
 }
 
+async function openCriteria(app) {
+    await app.openTab('settings');
+    await pressText(app, 'criteria.title');
+    await waitForText(app, 'criteria.limits');
+}
+
 async function closeOutcome(app) {
     await pressButton(app, 'outcome.close');
     await expect(app.getText(translateKey(app, 'outcome.close'))).toBeHidden();
@@ -25,11 +31,15 @@ async function closeOutcome(app) {
 test('form', async ({ app, captureState }) => {
     await callDevice(app, 'forceStatus', STATUS.BUSY, { command: COMMAND.CONFIG_READ, count: 1000 });
     await openConfiguration(app);
-    await captureState('configuration-loading');
     await expect(app.getText(app.t('errors.device_busy.title'))).toBeVisible({ timeout: 20_000 });
     await captureState('configuration-error');
-    await callDevice(app, 'clearFaults');
     await app.pressButton(app.t('common.tryAgain'));
+    await captureState('configuration-loading');
+    await callDevice(app, 'clearFaults');
+    // The next connection reads the configuration, whether or not the retry has timed out.
+    await callDevice(app, 'dropLink');
+    await expect(app.getControl('button', app.t('connection.disconnect'))).toBeVisible();
+    await waitForText(app, 'groups.intervals');
     await captureState('configuration-form', { includeTablet: true });
     await fillInput(app, 'fields.onMinMv', '1500');
     await fillInput(app, 'fields.onMaxMv', '1.200');
@@ -110,21 +120,22 @@ test('templates', async ({ app, captureState }) => {
     await captureState('templates-delete');
 });
 
-test('criteria', async ({ app, page, captureState }) => {
+test('criteria', async ({ app, captureState }) => {
     await app.signIn();
-    await page.goto('/settings/criteria');
-    await waitForText(app, 'criteria.limits');
+    await openCriteria(app);
     await captureState('criteria', { includeTablet: true });
     await fillInput(app, 'criteria.fields.maxMv', '1300');
     await captureState('criteria-invalid');
     await pressButton(app, 'criteria.reset');
     await captureState('criteria-reset');
+    await app.pressButton(app.t('common.cancel'));
+    await app.pressButton(app.t('common.back'));
+    await captureState('criteria-discard');
 });
 
-test('technician', async ({ app, page, captureState }) => {
+test('technician', async ({ app, captureState }) => {
     await openConfiguration(app, 'technician');
     await captureState('configuration-technician');
-    await page.goto('/settings/criteria');
-    await waitForText(app, 'criteria.limits');
+    await openCriteria(app);
     await captureState('criteria-technician');
 });

@@ -1,7 +1,7 @@
 import { createSampleFirmware } from '../../../dev/sampleFirmware';
 
 // The browser simulates the link in real time, so on a slow machine each chunk delays the test.
-const IMAGE_LENGTH = 4096;
+const IMAGE_LENGTH = 4000;
 
 /** Signs in, connects and opens the Device tab's `section`. */
 export async function openDeviceSection(app, section, { role, serial } = {}) {
