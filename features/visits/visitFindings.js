@@ -1,5 +1,7 @@
-import { classifyDrift, describeDrift } from '../clock/clockDrift';
-import { describeChange, getChangeStatus } from '../configuration/describeChange';
+import { isOutsideCriteria } from '../archives/session/summary';
+import { classifyDrift } from '../clock/clockDrift';
+import { getChangeStatus } from '../configuration/describeChange';
+import { hasAlarm } from '../live/alerts';
 import { assessReading, getProtectionStatus, SHOCK_HAZARD_AC_V } from '../protection/assessment';
 
 /** @typedef {{ type: string }} Finding Something that needs attention. Its other properties depend on `type`. */
@@ -12,30 +14,48 @@ export const FINDING_TYPES = [
     'change',
     'archiveHazard',
     'hint',
+    'alarm',
     'notAssessed',
+    'offLost',
     'excursions',
+    'partialDownload',
     'clockDrift',
 ];
 
-/** Returns the `ProtectionStatus` in which the site was left, or null without a reading. */
-export function getVisitStatus({ lastReading, criteria }) {
-    return lastReading && getProtectionStatus(lastReading.offMv, criteria);
+/** Returns the `ProtectionStatus` of the visit's last OFF potential, or null without a reading. */
+export function getVisitStatus({ assessedReading, criteria }) {
+    return assessedReading && getProtectionStatus(assessedReading.offMv, criteria);
 }
 
 export const hasShockHazard = ({ peakAcV }) => peakAcV !== null && peakAcV >= SHOCK_HAZARD_AC_V;
 
-function listReadingFindings({ lastReading, criteria }) {
-    if (!lastReading) {
+function listAssessmentFindings({ firstReading, lastReading, assessedReading, criteria }) {
+    const { offMv, receivedAtMs } = assessedReading;
+    const { status, marginMv } = assessReading(assessedReading, criteria);
+    return [
+        status === 'notMeasured' && { type: 'notAssessed', hasReading: true },
+        isOutsideCriteria(status) && { type: status, offMv, marginMv },
+        firstReading.offMv !== null && lastReading.offMv === null && { type: 'offLost', assessedAtMs: receivedAtMs },
+    ].filter(Boolean);
+}
+
+/** Omits an alarm that the assessment or the shock hazard already reports. */
+function listAlarmFindings(visit) {
+    const { lastReading } = visit;
+    return ['onMv', !isOutsideCriteria(getVisitStatus(visit)) && 'offMv', !hasShockHazard(visit) && 'acV']
+        .filter((quantity) => quantity && hasAlarm(lastReading, quantity))
+        .map((quantity) => ({ type: 'alarm', quantity, value: lastReading[quantity] }));
+}
+
+function listReadingFindings(visit) {
+    if (!visit.lastReading) {
         return [{ type: 'notAssessed', hasReading: false }];
     }
-    const { status, marginMv, hints } = assessReading(lastReading, criteria);
-    const hintFindings = hints.map((hint) => ({ type: 'hint', hint }));
-    if (status === 'notMeasured') {
-        return [...hintFindings, { type: 'notAssessed', hasReading: true }];
-    }
-    return status === 'protected'
-        ? hintFindings
-        : [{ type: status, offMv: lastReading.offMv, marginMv }, ...hintFindings];
+    return [
+        ...listAssessmentFindings(visit),
+        ...assessReading(visit.lastReading, visit.criteria).hints.map((hint) => ({ type: 'hint', hint })),
+        ...listAlarmFindings(visit),
+    ];
 }
 
 /** A field's last attempt decides, so a failure that was corrected is no finding. */
@@ -47,89 +67,34 @@ function listChangeFindings({ changes }) {
         .map((change) => ({ type: 'change', change }));
 }
 
-function listArchiveFindings(summaries) {
-    const acV = Math.max(...summaries.map(({ statistics }) => statistics.acV.max ?? 0));
-    const excursionCount = summaries.reduce((sum, { excursions }) => sum + excursions.length, 0);
+function listArchiveFindings({ archiveExtremes, remainingRecordCount, criteria }) {
+    const { minOffMv, maxOffMv, peakAcV } = archiveExtremes;
+    const hasExcursion = [minOffMv, maxOffMv].some((offMv) => isOutsideCriteria(getProtectionStatus(offMv, criteria)));
     return [
-        acV >= SHOCK_HAZARD_AC_V && { type: 'archiveHazard', acV },
-        excursionCount > 0 && { type: 'excursions', excursionCount },
+        hasShockHazard(archiveExtremes) && { type: 'archiveHazard', acV: peakAcV },
+        hasExcursion && { type: 'excursions', minOffMv, maxOffMv },
+        remainingRecordCount > 0 && { type: 'partialDownload', remainingRecordCount },
     ].filter(Boolean);
 }
 
-function hasUncorrectedDrift({ clockDriftS, changes }) {
-    const wasClockSet = changes.some(({ field, result }) => field === 'clock' && result === 'ok');
-    return clockDriftS !== null && classifyDrift(clockDriftS) === 'excessive' && !wasClockSet;
+/** After an unverified clock change the drift is unknown, and the change is a finding of its own. */
+function hasUncorrectedDrift({ lastClockDriftS, changes }) {
+    const isUnknown = changes.findLast(({ field }) => field === 'clock')?.isVerified === false;
+    return lastClockDriftS !== null && !isUnknown && classifyDrift(lastClockDriftS) === 'excessive';
 }
 
 /**
  * @param {import('./visit').Visit} visit
- * @param {object[]} [archiveSummaries] `summarizeRecords` of the downloaded records, which only a report loads.
  * @returns {Finding[]} Most severe first.
  */
-export function listFindings(visit, archiveSummaries = []) {
+export function listFindings(visit) {
     return [
         hasShockHazard(visit) && { type: 'shockHazard', acV: visit.peakAcV },
         ...listReadingFindings(visit),
         ...listChangeFindings(visit),
-        ...listArchiveFindings(archiveSummaries),
-        hasUncorrectedDrift(visit) && { type: 'clockDrift', driftS: visit.clockDriftS },
+        ...listArchiveFindings(visit),
+        hasUncorrectedDrift(visit) && { type: 'clockDrift', driftS: visit.lastClockDriftS },
     ]
         .filter(Boolean)
         .sort((first, second) => FINDING_TYPES.indexOf(first.type) - FINDING_TYPES.indexOf(second.type));
-}
-
-function describeProtection({ type, offMv, marginMv }, { t, formatters: { formatPotentialWithUnit } }) {
-    const marginText = t(`protection.margin.${type}`, { margin: formatPotentialWithUnit(marginMv) });
-    return {
-        tone: type === 'underProtected' ? 'danger' : 'warning',
-        title: t(`protection.status.${type}`),
-        message: `${t('protection.quantities.offMv')} ${formatPotentialWithUnit(offMv)}. ${marginText}.`,
-    };
-}
-
-const FINDING_DESCRIBERS = {
-    shockHazard: ({ acV }, { t, formatters }) => ({
-        tone: 'danger',
-        title: t('protection.shockHazard.title'),
-        message: t('protection.shockHazard.message', { voltage: formatters.formatDecimal(acV, 2) }),
-    }),
-    underProtected: describeProtection,
-    overProtected: describeProtection,
-    change({ change }, context) {
-        const { label, newText, resultText, detailText } = describeChange(change, context);
-        const requestText = context.t('visits.findings.requestedValue', { value: newText });
-        return {
-            title: `${label}: ${resultText}`,
-            message: detailText ? `${requestText} ${detailText}.` : requestText,
-        };
-    },
-    hint: ({ hint }, { t }) => ({
-        title: t(`protection.hints.${hint}.title`),
-        message: t(`protection.hints.${hint}.message`),
-    }),
-    notAssessed: ({ hasReading }, { t }) => ({
-        title: t('visits.findings.notAssessed'),
-        message: hasReading ? t('protection.notMeasuredMessage') : t('visits.findings.noReading'),
-    }),
-    archiveHazard: ({ acV }, { t, formatters }) => ({
-        tone: 'danger',
-        title: t('visits.findings.archiveHazard'),
-        message: t('visits.findings.archivePeak', { voltage: formatters.formatDecimal(acV, 2) }),
-    }),
-    excursions: ({ excursionCount }, { t, formatters }) => ({
-        title: t('visits.findings.excursions'),
-        message: t('visits.findings.excursionCount', {
-            count: excursionCount,
-            countText: formatters.formatCount(excursionCount),
-        }),
-    }),
-    clockDrift: ({ driftS }, { t, formatters }) => ({
-        title: t('visits.findings.clockDrift'),
-        message: `${describeDrift(driftS, { t, ...formatters })}.`,
-    }),
-};
-
-/** @returns {{ tone: 'danger' | 'warning', title: string, message: string }} */
-export function describeFinding(finding, context) {
-    return { tone: 'warning', ...FINDING_DESCRIBERS[finding.type](finding, context) };
 }

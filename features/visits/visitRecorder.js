@@ -1,9 +1,8 @@
-import { addArchiveRange, createVisitReading, getLocalDay } from './visit';
+import { addArchiveRange, extendArchiveExtremes, getLocalDay, mergeReadingSummaries, summarizeReading } from './visit';
 import { getEndIndex } from '../archives/archiveSession';
+import { calculateStatistics } from '../archives/session/statistics';
 
 const READING_PUBLISH_INTERVAL_MS = 30_000;
-
-const getMeasuredMaximum = (first, second) => (first === null || (second !== null && second > first) ? second : first);
 
 function findChangedItems(items, previousItems) {
     const unchangedItems = new Set(previousItems);
@@ -20,12 +19,13 @@ function upsertChange(changes, change) {
  * Turns the other stores' events into calls of `updateVisit({ device, user, timeMs }, getFields)`, where `getFields`
  * maps the visit to its changed fields.
  */
-export function createVisitRecorder({ auth, connection, live, clock, archives, changeLog, criteria }, updateVisit) {
+export function createVisitRecorder(dependencies, updateVisit) {
+    const { auth, connection, live, clock, archives, changeLog, criteria, showError } = dependencies;
     // These two outlast the link, because a download or a firmware update can end after it.
     let device = null;
     let user = null;
     let latestDriftS = null;
-    let heldReading = null;
+    let pendingSummary = null;
     let publishedAtMs = null;
 
     const recordEvent = (timeMs, getFields) => updateVisit({ device, user, timeMs }, getFields);
@@ -41,19 +41,17 @@ export function createVisitRecorder({ auth, connection, live, clock, archives, c
         recordEvent(Date.now(), (visit) => ({ siteName: name ?? visit.siteName, model, firmwareVersion }));
     }
 
-    function publishHeldReading() {
-        if (!heldReading) {
+    function publishPendingReadings() {
+        if (!pendingSummary) {
             return;
         }
-        const { reading, peakAcV, readingCriteria } = heldReading;
-        heldReading = null;
-        publishedAtMs = reading.receivedAtMs;
-        recordEvent(reading.receivedAtMs, (visit) => ({
-            firstReading: visit.firstReading ?? reading,
-            lastReading: reading,
-            peakAcV: getMeasuredMaximum(visit.peakAcV, peakAcV),
-            criteria: readingCriteria,
-            clockDriftS: visit.clockDriftS ?? latestDriftS,
+        const summary = pendingSummary;
+        pendingSummary = null;
+        publishedAtMs = summary.lastReading.receivedAtMs;
+        recordEvent(publishedAtMs, (visit) => ({
+            ...mergeReadingSummaries(visit, summary),
+            // A visit that starts during a connection, at midnight or after Clear, gets no clock read of its own.
+            ...(visit.clockDriftS === null && { clockDriftS: latestDriftS, lastClockDriftS: latestDriftS }),
         }));
     }
 
@@ -61,31 +59,38 @@ export function createVisitRecorder({ auth, connection, live, clock, archives, c
     function recordReading(reading) {
         const isFirst = publishedAtMs === null || getLocalDay(publishedAtMs) !== getLocalDay(reading.receivedAtMs);
         if (isFirst) {
-            publishHeldReading();
+            publishPendingReadings();
         }
-        heldReading = {
-            reading: createVisitReading(reading),
-            peakAcV: getMeasuredMaximum(heldReading?.peakAcV ?? null, reading.acV),
-            readingCriteria: criteria.getState().criteria,
-        };
+        const summary = summarizeReading(reading, criteria.getState().criteria);
+        pendingSummary = pendingSummary ? mergeReadingSummaries(pendingSummary, summary) : summary;
         if (isFirst || Math.abs(reading.receivedAtMs - publishedAtMs) >= READING_PUBLISH_INTERVAL_MS) {
-            publishHeldReading();
+            publishPendingReadings();
         }
     }
 
     function endPollingRun() {
-        publishHeldReading();
+        publishPendingReadings();
         publishedAtMs = null;
     }
 
     function recordDrift({ driftS }) {
         latestDriftS = driftS;
-        recordEvent(Date.now(), (visit) => ({ clockDriftS: visit.clockDriftS ?? driftS }));
+        recordEvent(Date.now(), (visit) => ({ clockDriftS: visit.clockDriftS ?? driftS, lastClockDriftS: driftS }));
     }
 
     /** Before the first connection, the stores change only by loading what earlier visits recorded. */
     function findDeviceEvents(items, previousItems) {
         return findChangedItems(items, previousItems).filter(({ deviceSerial }) => deviceSerial === device?.serial);
+    }
+
+    async function recordDownload(range, remainingRecordCount) {
+        const event = { device, user, timeMs: Date.now() };
+        updateVisit(event, (visit) => ({
+            archiveRanges: addArchiveRange(visit.archiveRanges, range),
+            remainingRecordCount,
+        }));
+        const statistics = calculateStatistics(await archives.getState().loadRecords(range.sessionId, range));
+        updateVisit(event, (visit) => ({ archiveExtremes: extendArchiveExtremes(visit.archiveExtremes, statistics) }));
     }
 
     function recordDownloads(sessions, previousSessions) {
@@ -96,7 +101,7 @@ export function createVisitRecorder({ auth, connection, live, clock, archives, c
                 startIndex: previousSession ? getEndIndex(previousSession) : session.firstIndex,
                 endIndex: getEndIndex(session),
             };
-            recordEvent(Date.now(), (visit) => ({ archiveRanges: addArchiveRange(visit.archiveRanges, range) }));
+            recordDownload(range, session.expectedRecordCount - session.recordCount).catch(showError);
         }
     }
 
@@ -124,11 +129,11 @@ export function createVisitRecorder({ auth, connection, live, clock, archives, c
     changeLog.subscribe((state) => state.changes, recordChanges);
 
     return {
-        publishHeldReading,
+        publishPendingReadings,
 
         /** Makes the next reading the first of a new visit. */
-        discardHeldReading() {
-            heldReading = null;
+        discardPendingReadings() {
+            pendingSummary = null;
             publishedAtMs = null;
         },
     };

@@ -1,6 +1,8 @@
 import { listFindings } from './visitFindings';
 import { formatQuantity, getQuantityUnit } from '../archives/session/quantities';
 import { describeDrift } from '../clock/clockDrift';
+import { CONFIG_FIELDS } from '../configuration/configFields';
+import { describeChange } from '../configuration/describeChange';
 import { assessReading } from '../protection/assessment';
 
 /** `status` is a `ProtectionStatus`, or null without a reading. */
@@ -23,13 +25,32 @@ export function describeAttentionCount(visits, t) {
     return t('visits.attentionCount', { count: visits.filter((visit) => listFindings(visit).length > 0).length });
 }
 
-/** Returns `{ key, label, unit, texts }` for each quantity. `texts` holds the first reading's value, then the last's. */
-export function describeReadings({ firstReading, lastReading, criteria }, { t, formatters }) {
+/** Like `describeChange`, but `newText` says so for a field that changed without being sent. */
+export function describeVisitChange(change, context) {
+    const description = describeChange(change, context);
+    const isUnrequested = CONFIG_FIELDS.includes(change.field) && change.oldValue === change.newValue;
+    return isUnrequested ? { ...description, newText: context.t('visits.noChangeRequested') } : description;
+}
+
+/** Returns `{ title, reading }` for the first reading, the assessed one if it lies between, and the last. */
+export function listTitledReadings({ firstReading, assessedReading, lastReading }, t) {
+    const isListed = [firstReading, lastReading].some(
+        ({ receivedAtMs }) => receivedAtMs === assessedReading.receivedAtMs,
+    );
+    return [
+        { title: t('visits.asFound'), reading: firstReading },
+        !isListed && { title: t('visits.lastOff'), reading: assessedReading },
+        { title: t('visits.asLeft'), reading: lastReading },
+    ].filter(Boolean);
+}
+
+/** Returns `{ key, label, unit, texts }` for each quantity. `texts` has one value for each of `titledReadings`. */
+export function describeReadings(titledReadings, criteria, { t, formatters }) {
     const describeQuantity = (key, unit, formatReading, label = t(`protection.quantities.${key}`)) => ({
         key,
         label,
         unit,
-        texts: [firstReading, lastReading].map(formatReading),
+        texts: titledReadings.map(({ reading }) => formatReading(reading)),
     });
     const describeSampled = (key) =>
         describeQuantity(key, getQuantityUnit(key, formatters), (reading) =>

@@ -33,7 +33,7 @@ export function createVisitsStore(dependencies) {
 
         /** Brings `visits` up to the latest reading at once, and stores all that is unsaved. Never rejects. */
         flushVisits() {
-            recorder.publishHeldReading();
+            recorder.publishPendingReadings();
             return saveVisits();
         },
 
@@ -45,7 +45,7 @@ export function createVisitsStore(dependencies) {
         /** During a connection, the next reading starts a new visit. */
         clearLocalData: () =>
             repository.deleteAllVisits(() => {
-                recorder.discardHeldReading();
+                recorder.discardPendingReadings();
                 set({ visits: [], saveError: null });
             }),
     }));
@@ -70,7 +70,8 @@ export function createVisitsStore(dependencies) {
     }
 
     function replaceVisit(visit) {
-        const visits = store.getState().visits.map((other) => (other.id === visit.id ? visit : other));
+        const visits = store.getState().visits.slice();
+        visits[visits.findIndex(({ id }) => id === visit.id)] = visit;
         publishVisits(visits, visit.batchId);
     }
 

@@ -90,6 +90,17 @@ describe('readings', () => {
         expect(getVisits(app)[0].peakAcV).toBe(22.5);
     });
 
+    test('keeps the last OFF potential and its criteria when later readings have none', async () => {
+        const app = await launchConnectedStores();
+        await receiveReadings(app, { offMv: -777 });
+        await app.criteria.getState().saveCriteria({ minMv: -1100, maxMv: -750 });
+        await receiveReadings(app, { offMv: null }, 65_000);
+
+        expect(getVisits(app)).toMatchObject([
+            { assessedReading: { offMv: -777 }, lastReading: { offMv: null }, criteria: DEFAULT_CRITERIA },
+        ]);
+    });
+
     test('keeps its criteria when they change after its last reading', async () => {
         const app = await launchConnectedStores();
         await receiveReadings(app, {});
@@ -133,7 +144,9 @@ describe('work done', () => {
 
         await advanceUntilSettled(app.clock.getState().setToPhoneTime());
 
-        expect(getVisits(app)).toMatchObject([{ clockDriftS: -300, changes: [{ field: 'clock', result: 'ok' }] }]);
+        expect(getVisits(app)).toMatchObject([
+            { clockDriftS: -300, lastClockDriftS: 0, changes: [{ field: 'clock', result: 'ok' }] },
+        ]);
     });
 
     test('joins a cancelled download and its resumption into one range', async () => {

@@ -62,7 +62,7 @@ test("after three visits and a restart, the day's report holds each site's value
     fireEvent.changeText(screen.getByLabelText('Note'), 'Earthing strap is loose.');
 
     await restartApp(environment);
-    expect(screen.getByRole('button', { name: /3 visits/ })).toHaveTextContent(/2 need attention/);
+    expect(screen.getByRole('button', { name: /3 visits/ })).toHaveTextContent(/3 need attention/);
     await pressButton('Share day report');
 
     const { fileName, overview, sites } = readSharedReport(environment.printer);

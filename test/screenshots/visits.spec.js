@@ -94,6 +94,22 @@ test('a note and a report, with their failures', async ({ app, page, captureStat
     await captureState('visits-report-failed');
 });
 
+test('a visit that ends without an OFF potential and in alarm', async ({ app, page, captureState }) => {
+    const { t } = app;
+    await app.signIn();
+    await app.connectDevice(UNDER_PROTECTED_SERIAL);
+    await expect(app.getText(t('protection.status.underProtected')).first()).toBeVisible();
+    await page.waitForTimeout(1200);
+    await app.callDevice(UNDER_PROTECTED_SERIAL, 'setLiveOverrides', { onMv: -1700, offMv: null });
+    await expect(app.getText(t('protection.status.notMeasured'))).toBeVisible();
+    await app.openTab('home');
+    await pressRow(page, t('visits.note.add'));
+    await captureState('visits-visit-findings');
+    await app.getText(t('visits.visit.details')).scrollIntoViewIfNeeded();
+    await app.getText(t('visits.lastOff')).scrollIntoViewIfNeeded();
+    await captureState('visits-visit-three-readings');
+});
+
 test('forgetting a device', async ({ app, page, captureState }) => {
     const { t } = app;
     const serial = 'CP-231208';

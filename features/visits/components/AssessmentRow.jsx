@@ -10,7 +10,8 @@ import TouchTarget from '../../../components/TouchTarget';
 import { SPACING } from '../../../constants/layout';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useFormatters } from '../../preferences/useFormatters';
-import { describeFinding, listFindings } from '../visitFindings';
+import { describeFinding } from '../describeFinding';
+import { listFindings } from '../visitFindings';
 
 const BADGE_FINDING_TYPES = ['underProtected', 'overProtected', 'notAssessed'];
 

@@ -4,16 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import ListGroup from '../../../components/ListGroup';
 import ThemedText from '../../../components/ThemedText';
 import { useFormatters } from '../../preferences/useFormatters';
-import { describeReadings } from '../visitText';
+import { describeReadings, listTitledReadings } from '../visitText';
 
-/** The first and the last reading of a visit that has one, side by side. */
+/** The readings of a visit that has any, side by side. */
 export default function ReadingsTable({ visit }) {
     const { t } = useTranslation();
     const formatters = useFormatters();
-    const columns = [
-        { title: t('visits.asFound'), reading: visit.firstReading },
-        { title: t('visits.asLeft'), reading: visit.lastReading },
-    ];
+    const columns = listTitledReadings(visit, t);
 
     return (
         <ListGroup>
@@ -30,7 +27,7 @@ export default function ReadingsTable({ visit }) {
                     </View>
                 ))}
             </View>
-            {describeReadings(visit, { t, formatters }).map(({ key, label, unit, texts }) => (
+            {describeReadings(columns, visit.criteria, { t, formatters }).map(({ key, label, unit, texts }) => (
                 <View
                     key={key}
                     accessible

@@ -34,7 +34,7 @@ export default function SiteDetails({ device, onForgetPress }) {
                 {visit && (
                     <AssessmentRow
                         title={t('visits.site.lastAssessment')}
-                        subtitle={formatDateTime(visit.lastReading.receivedAtMs)}
+                        subtitle={formatDateTime(visit.assessedReading.receivedAtMs)}
                         visit={visit}
                     />
                 )}

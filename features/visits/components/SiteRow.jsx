@@ -11,7 +11,7 @@ export default function SiteRow({ device, nowMs }) {
     const router = useRouter();
     const { formatRelativeDay, formatTime } = useFormatters();
     const visit = useAssessedVisit(device.serial);
-    const timeMs = visit?.lastReading.receivedAtMs ?? device.lastSeenAt;
+    const timeMs = visit?.assessedReading.receivedAtMs ?? device.lastSeenAt;
     const dayText = formatRelativeDay(timeMs, nowMs);
     const dateText = isSameDay(timeMs, nowMs) ? `${dayText}\u00A0${formatTime(timeMs)}` : dayText;
 

@@ -5,7 +5,7 @@ import { STATUS_APPEARANCE } from '../../protection/statusAppearance';
 import { getVisitStatus } from '../visitFindings';
 import { describeStatus } from '../visitText';
 
-/** The assessment in which a visit left its site. Without `visit`, it says that there is no reading. */
+/** A visit's assessment. Without `visit`, it says that there is no reading. */
 export default function VisitBadge({ visit }) {
     const { t } = useTranslation();
     const status = visit ? getVisitStatus(visit) : null;

@@ -6,7 +6,8 @@ import { useFormatters } from '../../preferences/useFormatters';
 import { assessReading } from '../../protection/assessment';
 import ShockHazardWarning from '../../protection/components/ShockHazardWarning';
 import { STATUS_APPEARANCE } from '../../protection/statusAppearance';
-import { describeFinding, getVisitStatus, hasShockHazard, listFindings } from '../visitFindings';
+import { describeFinding } from '../describeFinding';
+import { getVisitStatus, hasShockHazard, listFindings } from '../visitFindings';
 
 /** The conclusion of a visit: its shock hazard, its assessment, then whatever else needs attention. */
 export default function VisitFindings({ visit }) {
@@ -23,7 +24,7 @@ export default function VisitFindings({ visit }) {
                     title={t('protection.status.protected')}
                     message={t('protection.margin.protected', {
                         margin: formatters.formatPotentialWithUnit(
-                            assessReading(visit.lastReading, visit.criteria).marginMv,
+                            assessReading(visit.assessedReading, visit.criteria).marginMv,
                         ),
                     })}
                 />

@@ -1,15 +1,14 @@
-import { scaleLinear, scaleTime } from 'd3-scale';
+import { scaleLinear } from 'd3-scale';
 
 import { html } from './markup';
+import { listTimeTicks } from './timeTicks';
 import { createValueScale, getValueTicks } from '../../../components/chart/chartScales';
 
 const PLOT = { left: 50, top: 8, width: 690, height: 124 };
 const VIEW_BOX = [-PLOT.left, -PLOT.top, PLOT.left + PLOT.width + 1, PLOT.top + PLOT.height + 20].join(' ');
 const SERIES = [{ key: 'onMv' }, { key: 'offMv' }];
 const MIN_VALUE_SPAN_MV = 200;
-const TIME_TICK_COUNT = 5;
 const TIME_LABEL_WIDTH = 76;
-const DAY_MS = 86_400_000;
 
 /** Breaks the line at each missing value, and draws a record without neighbours as a dot. */
 function renderSeries(points, key, getX, getY) {
@@ -33,24 +32,14 @@ function renderSeries(points, key, getX, getY) {
     return html`<g class="series ${key}"><path d="${path}" />${dots}</g>`;
 }
 
-/** Returns the round times whose labels overlap neither each other nor the chart's right edge. */
-function getTimeTicks(getX) {
-    const ticks = [];
-    for (const date of scaleTime(getX.domain(), getX.range()).ticks(TIME_TICK_COUNT)) {
-        const isClear = ticks.length === 0 || getX(date) - getX(ticks.at(-1)) >= TIME_LABEL_WIDTH;
-        if (isClear && date.getSeconds() === 0 && getX(date) + TIME_LABEL_WIDTH / 2 <= PLOT.width) {
-            ticks.push(date);
-        }
-    }
-    return ticks;
-}
-
-function renderTimeAxis(getX, { formatDate, formatDayMonth, formatTime }) {
+/** Omits a tick whose label would cross the chart's right edge. */
+function renderTimeAxis(getX, { formatDate, formatDayMonth, formatTime, utcOffsetMinutes }) {
     const [startMs, endMs] = getX.domain();
-    const hasHourTicks = endMs - startMs < TIME_TICK_COUNT * DAY_MS;
-    return getTimeTicks(getX).map((date) => {
-        const x = getX(date).toFixed(1);
-        const label = hasHourTicks ? `${formatDayMonth(date)} ${formatTime(date)}` : formatDate(date);
+    const { ticksMs, hasDayStep } = listTimeTicks({ startMs, endMs }, utcOffsetMinutes);
+    const visibleTicksMs = ticksMs.filter((timeMs) => getX(timeMs) + TIME_LABEL_WIDTH / 2 <= PLOT.width);
+    return visibleTicksMs.map((timeMs) => {
+        const x = getX(timeMs).toFixed(1);
+        const label = hasDayStep ? formatDate(timeMs) : `${formatDayMonth(timeMs)} ${formatTime(timeMs)}`;
         return html`<path class="grid" d="M${x} 0V${PLOT.height + 3}" /><text
                 x="${x}"
                 y="${PLOT.height + 15}"

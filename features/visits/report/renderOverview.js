@@ -4,9 +4,9 @@ import { LOGO_SHIELD_PATH, LOGO_WAVE_PATH } from '../../../constants/logo';
 import { GRADIENTS } from '../../../constants/theme';
 import { formatUtcOffset } from '../../../utils/dateFormat';
 import { formatQuantity, getQuantityUnit } from '../../archives/session/quantities';
-import { getPhoneUtcOffsetMinutes } from '../../clock/wallClock';
+import { describeFinding } from '../describeFinding';
 import { getVisitTitle } from '../visit';
-import { describeFinding, getVisitStatus } from '../visitFindings';
+import { getVisitStatus } from '../visitFindings';
 import { describeCriteria, formatTimeSpan } from '../visitText';
 
 const TABLE_QUANTITY_KEYS = ['onMv', 'offMv', 'acV'];
@@ -28,7 +28,7 @@ export function renderHeader({ title, sites, createdAt }, context) {
     const visits = sites.map(({ visit }) => visit);
     const startedAt = Math.min(...visits.map((visit) => visit.startedAt));
     const endedAt = Math.max(...visits.map((visit) => visit.endedAt));
-    const zoneText = formatUtcOffset(getPhoneUtcOffsetMinutes(startedAt));
+    const zoneText = formatUtcOffset(formatters.utcOffsetMinutes);
     const criteriaTexts = new Set(visits.map(({ criteria }) => describeCriteria(criteria, context)));
     const facts = [
         [t('visits.visitedBy'), visits[0].userName],
@@ -77,6 +77,9 @@ function renderFindingLine(finding, context) {
     return html`<div><span class="${finding.type}">${describeFinding(finding, context).title}</span></div>`;
 }
 
+/** The shock hazard finding follows the AC peak, so a lower last value would contradict it. */
+const getTableValue = (visit, key) => (key === 'acV' ? visit.peakAcV : (visit.assessedReading?.[key] ?? null));
+
 export function renderSiteTable(sites, context) {
     const { t, formatters } = context;
     const columns = [
@@ -94,8 +97,8 @@ export function renderSiteTable(sites, context) {
     const rows = sites.map(({ visit, findings }, index) => [
         index + 1,
         html`<b>${getVisitTitle(visit)}</b>${Boolean(visit.siteName) && html`<small>${visit.deviceSerial}</small>`}`,
-        formatters.formatTime(visit.lastReading?.receivedAtMs ?? visit.endedAt),
-        ...TABLE_QUANTITY_KEYS.map((key) => formatQuantity(key, visit.lastReading?.[key] ?? null, formatters)),
+        formatters.formatTime(visit.assessedReading?.receivedAtMs ?? visit.endedAt),
+        ...TABLE_QUANTITY_KEYS.map((key) => formatQuantity(key, getTableValue(visit, key), formatters)),
         renderStatus(getVisitStatus(visit), t),
         findings.length > 0
             ? findings.map((finding) => renderFindingLine(finding, context))

@@ -2,11 +2,18 @@ import { html } from './markup';
 import { renderArchive } from './renderArchive';
 import { renderBlock, renderFacts, renderFindingTitle, renderStatus, renderTable } from './renderElements';
 import { QUANTITY_KEYS } from '../../archives/session/quantities';
-import { describeChange } from '../../configuration/describeChange';
 import { getProtectionStatus } from '../../protection/assessment';
+import { describeFinding } from '../describeFinding';
 import { countDownloadedRecords, getVisitTitle } from '../visit';
-import { describeFinding, getVisitStatus } from '../visitFindings';
-import { describeClock, describeCriteria, describeReadings, formatTimeSpan } from '../visitText';
+import { getVisitStatus } from '../visitFindings';
+import {
+    describeClock,
+    describeCriteria,
+    describeReadings,
+    describeVisitChange,
+    formatTimeSpan,
+    listTitledReadings,
+} from '../visitText';
 
 function renderFinding(finding, context) {
     const description = describeFinding(finding, context);
@@ -15,13 +22,10 @@ function renderFinding(finding, context) {
 
 function renderReadings(visit, context) {
     const { t, formatters } = context;
-    const quantities = describeReadings(visit, context);
+    const readings = listTitledReadings(visit, t);
+    const quantities = describeReadings(readings, visit.criteria, context);
     const getShortLabel = ({ key, label }) =>
         QUANTITY_KEYS.includes(key) ? t(`archiveSession.columns.${key}`) : label;
-    const readings = [
-        [t('visits.asFound'), visit.firstReading],
-        [t('visits.asLeft'), visit.lastReading],
-    ];
     return renderTable(
         [
             { title: t('report.reading'), widthPercent: 16 },
@@ -32,8 +36,8 @@ function renderReadings(visit, context) {
             })),
             { title: t('report.assessment'), widthPercent: 20 },
         ],
-        readings.map(([label, { receivedAtMs, offMv }], index) => [
-            html`<b>${label}</b> ${formatters.formatTime(receivedAtMs)}`,
+        readings.map(({ title, reading: { receivedAtMs, offMv } }, index) => [
+            html`<b>${title}</b> ${formatters.formatTime(receivedAtMs)}`,
             ...quantities.map(({ texts }) => texts[index]),
             renderStatus(getProtectionStatus(offMv, visit.criteria), t),
         ]),
@@ -43,7 +47,7 @@ function renderReadings(visit, context) {
 function renderChanges(changes, context) {
     const { t, formatters } = context;
     const rows = changes.map((change) => {
-        const { label, oldText, newText, status, resultText, detailText } = describeChange(change, context);
+        const { label, oldText, newText, status, resultText, detailText } = describeVisitChange(change, context);
         const isProblem = status !== 'ok' && status !== 'cancelled';
         const result = isProblem ? renderFindingTitle({ tone: 'warning', title: resultText }) : resultText;
         return [formatters.formatTime(change.at), label, oldText, newText, html`${result} ${detailText}`];

@@ -61,8 +61,7 @@ export async function loadReportSites(visits, loadRecords) {
         for (const range of visit.archiveRanges) {
             archives.push(await loadArchive(range, visit.criteria, loadRecords));
         }
-        const summaries = archives.flatMap(({ summary }) => summary ?? []);
-        sites.push({ visit, archives, findings: listFindings(visit, summaries) });
+        sites.push({ visit, archives, findings: listFindings(visit) });
     }
     return sites.sort(
         (first, second) =>

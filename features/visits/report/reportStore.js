@@ -1,7 +1,7 @@
+import { createReportFormatters } from './reportFormatters';
 import { loadReportSites } from './reportSites';
 import { renderReport } from './renderReport';
 import { createStoreHook } from '../../../hooks/useStores';
-import { createFormatters } from '../../../utils/formatters';
 import { createSelectorStore } from '../../../utils/store';
 import { groupUserVisitsByDay } from '../visit';
 
@@ -26,8 +26,9 @@ export function createReportStore({ auth, visits, archives, preferences, printer
                 const sites = await loadReportSites(reportVisits, archives.getState().loadRecords);
                 const { language, potentialUnit } = preferences.getState();
                 const t = i18n.getFixedT(language);
-                const context = { t, formatters: createFormatters({ language, potentialUnit, t }) };
-                const html = await renderReport({ scope, sites, createdAt: Date.now() }, context);
+                const { utcOffsetMinutes } = reportVisits[0];
+                const formatters = createReportFormatters({ language, potentialUnit, t, utcOffsetMinutes });
+                const html = await renderReport({ scope, sites, createdAt: Date.now() }, { t, formatters });
                 await printer.sharePdf({ html, fileName });
             } catch (error) {
                 crashReporter.recordError(error);

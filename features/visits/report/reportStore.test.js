@@ -1,5 +1,10 @@
 import testLogins from '../../../dev/testLogins.json';
-import { downloadArchive, getSessions, launchWithArchive } from '../../../test/support/archiveHarness';
+import {
+    downloadArchive,
+    downloadWithInterruption,
+    getSessions,
+    launchWithArchive,
+} from '../../../test/support/archiveHarness';
 import { createSamples } from '../../../test/support/archiveRecords';
 import { launchWithFirmwareFile, runUpdate } from '../../../test/support/firmwareHarness';
 import { readSharedReport } from '../../../test/support/reportText';
@@ -47,6 +52,54 @@ describe('contents', () => {
         await jest.advanceTimersByTimeAsync(2000);
 
         expect((await shareDayReport(app)).sites[0]).toContain('As left 09:41 −1000 −777 223');
+    });
+
+    test('assesses a site whose interrupter cycle ran only during the visit', async () => {
+        const continuous = { onMv: -1100, offMv: null, acV: 2 };
+        const app = await launchConnectedStores({ devices: [{ serial: 'CP-1', liveOverrides: continuous }] });
+        for (const overrides of [{ ...continuous, offMv: -777 }, continuous]) {
+            app.device.setLiveOverrides(overrides);
+            await jest.advanceTimersByTimeAsync(60_000);
+        }
+
+        const { sites } = await shareDayReport(app);
+
+        expect(sites[0]).toContain('Under-protected OFF potential −777 mV');
+        expect(sites[0]).toMatch(/As found 09:41 −1100 — .* Last OFF 09:42 −1100 −777 .* As left 09:43 −1100 — /);
+    });
+
+    test('shows the AC peak beside a shock hazard that has ended', async () => {
+        const app = await launchConnectedStores();
+        for (const acV of [22.5, 2]) {
+            app.device.setLiveOverrides({ acV });
+            await jest.advanceTimersByTimeAsync(2000);
+        }
+        await connectTestDevice(app, app.simulator.devices[1]);
+
+        expect((await shareDayReport(app)).overview).toContain('22.50 Protected Shock hazard');
+    });
+
+    test('states an alarm that the device was left in', async () => {
+        const app = await launchConnectedStores({ devices: [{ serial: 'CP-1', liveOverrides: { onMv: -1700 } }] });
+
+        expect((await shareDayReport(app)).sites[0]).toContain('ON alarm on the device −1700 mV is outside');
+    });
+
+    test('keeps the time zone of the visit after the phone changes zone', async () => {
+        const offsetSpy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(480);
+        const app = await launchConnectedStores();
+        offsetSpy.mockRestore();
+
+        expect((await shareDayReport(app)).overview).toMatch(/· 7 Jan 2027 .* 22:41 \(UTC-08:00\)/);
+    });
+
+    test('states no requested value for a field that changed without being sent', async () => {
+        const app = await launchConnectedStores();
+        const { beginChanges, addUnrequestedChange } = app.changeLog.getState();
+        const [{ batchId }] = await beginChanges(app.device.serial, [{ field: 'acMaxV', oldValue: 15, newValue: 10 }]);
+        await addUnrequestedChange(batchId, { field: 'interruptOnS', oldValue: 12, storedValue: 8 });
+
+        expect((await shareDayReport(app)).sites[0]).toContain('12 s No change Mismatch');
     });
 
     test('holds only the visits of the signed-in user', async () => {
@@ -126,10 +179,25 @@ describe('archives', () => {
         expect(html).not.toMatch(/NaN|Infinity|undefined/);
     });
 
-    test('one record with a hazardous AC voltage is a finding', async () => {
-        const app = await launchWithDownload(createSamples(100, (position) => position === 4 && { acV: 15 }));
+    test('keeps the findings of all downloaded records after they are deleted', async () => {
+        const overridesByPosition = { 4: { offMv: -700 }, 2900: { acV: 16 } };
+        const app = await launchWithDownload(createSamples(3000, (position) => overridesByPosition[position]));
+        await app.archives.getState().deleteSession(getSessions(app)[0].id);
 
-        expect((await shareDayReport(app)).sites[0]).toContain('Hazardous AC in the archive');
+        expect((await shareDayReport(app)).sites[0]).toMatch(/reach 16.00 V AC.* between −700 mV and −980 mV/);
+    });
+
+    test('states that a download is incomplete until it is resumed', async () => {
+        const app = await launchWithArchive(1200);
+        await downloadWithInterruption(app, 600, app.download.getState().cancelDownload);
+        const remainingCount = 1200 - getSessions(app)[0].recordCount;
+        expect((await shareDayReport(app)).sites[0]).toContain(
+            `The newest ${remainingCount} records were not downloaded`,
+        );
+
+        await downloadArchive(app);
+
+        expect((await shareDayReport(app)).sites[0]).not.toContain('not downloaded');
     });
 
     test('states that the records were deleted', async () => {

@@ -5,7 +5,7 @@ const PAGE_STYLES = `
 @page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 7pt ${REPORT_FONT_STACK}; color: ${colors.textSecondary}; } }
 * { margin: 0; box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 8pt/1.3 ${REPORT_FONT_STACK}; font-variant-numeric: tabular-nums; color: ${colors.textPrimary}; }
-body { overflow-wrap: anywhere; -webkit-text-size-adjust: none; }
+body { padding: 0 1pt; overflow-wrap: anywhere; -webkit-text-size-adjust: none; }
 `;
 
 // WebKit honours neither `break-after` nor `break-inside` on a table row. So a heading shares an unbreakable block
