@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { canConnect } from '../../services/ble/transport';
 import { getLinkParameters } from './linkProfiles';
 import { SEEDED_DEVICES } from './seededDevices';
 import { createSimulatedDevice } from './simulatedDevice';
@@ -48,7 +49,7 @@ export function createSimulator({
         /** Sets the `BluetoothState`. Any but `on` ends scans; any but `on` and `location_off` ends connections too. */
         setBluetoothState(bluetoothState) {
             phone.setState({ bluetoothState });
-            if (bluetoothState !== 'on' && bluetoothState !== 'location_off') {
+            if (!canConnect(bluetoothState)) {
                 getConnections().forEach((connection) => connection.dropLink(bluetoothState));
             }
         },

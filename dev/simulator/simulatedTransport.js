@@ -1,4 +1,4 @@
-import { TransportError } from '../../services/ble/transport';
+import { canConnect, TransportError } from '../../services/ble/transport';
 import { assertNotAborted, createCancellationError } from '../../utils/abort';
 import { encodeManufacturerData } from './deviceCodecs';
 import { takeFault } from './faults';
@@ -52,9 +52,9 @@ export function createSimulatedTransport({ phone, devices, parameters }) {
         };
     }
 
-    function assertBluetoothOn() {
+    function assertCanConnect() {
         const { bluetoothState } = phone.getState();
-        if (bluetoothState !== 'on') {
+        if (!canConnect(bluetoothState)) {
             throw new TransportError(bluetoothState, `Bluetooth state is ${bluetoothState}`);
         }
     }
@@ -137,11 +137,11 @@ export function createSimulatedTransport({ phone, devices, parameters }) {
 
         async connect(bleId, { signal, onData, onDisconnect }) {
             assertNotAborted(signal);
-            assertBluetoothOn();
+            assertCanConnect();
             const device = devices.find((other) => other.bleId === bleId);
             await waitForDevice(device, signal);
             assertNotAborted(signal);
-            assertBluetoothOn();
+            assertCanConnect();
             const errorCode = device && isReachable(device) ? takeFault(device, 'connect')?.code : 'connect_failed';
             if (errorCode) {
                 throw new TransportError(errorCode, `simulated connection attempt ended with ${errorCode}`);

@@ -1,7 +1,7 @@
 import { runFirstConnect, runRebootReconnect, runReconnect } from './connectPolicies';
 import { createOperationSlice, selectIsChangingDevice } from './operationSlice';
 import { createStoreHook } from '../../hooks/useStores';
-import { TransportError } from '../../services/ble/transport';
+import { canConnect, TransportError } from '../../services/ble/transport';
 import { connectDevice } from '../../services/device/connectDevice';
 import { createCancellationError, rejectOnAbort } from '../../utils/abort';
 import { AppError, getErrorInfo } from '../../utils/errors';
@@ -148,9 +148,9 @@ export function createConnectionStore(dependencies) {
     }
 
     function handleBluetoothChange(bluetoothState, previousBluetoothState) {
-        if (bluetoothState !== 'on' && selectIsLinkInUse(store.getState())) {
+        if (!canConnect(bluetoothState) && selectIsLinkInUse(store.getState())) {
             failLink(createUnavailableError(bluetoothState));
-        } else if (bluetoothState === 'on' && store.getState().error?.code === previousBluetoothState) {
+        } else if (canConnect(bluetoothState) && store.getState().error?.code === previousBluetoothState) {
             closeLink({ state: 'idle' });
         }
     }
@@ -174,7 +174,7 @@ export function createConnectionStore(dependencies) {
             });
         try {
             const bluetoothState = await rejectOnAbort(bluetooth.getState().requestAccess(), signal);
-            if (bluetoothState !== 'on') {
+            if (!canConnect(bluetoothState)) {
                 throw createUnavailableError(bluetoothState);
             }
             const onAttempt = (attempt) => store.setState({ attempt });

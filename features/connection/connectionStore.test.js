@@ -183,6 +183,23 @@ describe.each(['connecting', 'connected'])('when Bluetooth is turned off while %
     });
 });
 
+describe('while location services are off', () => {
+    test('a connection stays open', async () => {
+        await connectUntilSettled();
+
+        app.simulator.setBluetoothState('location_off');
+        await jest.advanceTimersByTimeAsync(100);
+
+        expect(getConnection().state).toBe('connected');
+    });
+
+    test('a known device connects', async () => {
+        app.simulator.setBluetoothState('location_off');
+
+        expect(await connectUntilSettled()).toBe(true);
+    });
+});
+
 describe('crash reports', () => {
     test('a failed connection is recorded under the device serial', async () => {
         const setDeviceSerial = jest.spyOn(app.crashReporter, 'setDeviceSerial');

@@ -49,6 +49,11 @@ import { AppError } from '../../utils/errors';
  * @property {() => Promise<void>} disconnect Idempotent; never rejects. No listener is called afterwards.
  */
 
+/** Only a scan needs location services. */
+export function canConnect(bluetoothState) {
+    return bluetoothState === 'on' || bluetoothState === 'location_off';
+}
+
 /**
  * Codes: each `BluetoothState` other than `on`, `scan_failed`, `connect_failed`, `link_lost`, `write_failed`,
  * `pairing_failed` and `bond_lost`.

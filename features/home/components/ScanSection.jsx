@@ -8,6 +8,7 @@ import Button from '../../../components/Button';
 import ErrorNotice from '../../../components/ErrorNotice';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
+import { canConnect } from '../../../services/ble/transport';
 import { useBluetoothStore } from '../../connection/bluetoothStore';
 import ConnectionFailure from '../../connection/components/ConnectionFailure';
 import { selectIsConnecting, useConnectionStore } from '../../connection/connectionStore';
@@ -25,7 +26,12 @@ export default function ScanSection() {
     const emptySubtitle = isScanning ? t('home.scanning') : t('home.scanPrompt');
 
     if (bluetoothState !== null && bluetoothState !== 'on') {
-        return <BluetoothUnavailable bluetoothState={bluetoothState} />;
+        return (
+            <>
+                {canConnect(bluetoothState) && <ConnectionFailure />}
+                <BluetoothUnavailable bluetoothState={bluetoothState} />
+            </>
+        );
     }
     return (
         <>
