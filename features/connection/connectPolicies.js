@@ -24,7 +24,7 @@ const RETRYABLE_CODES = [
 
 async function retryConnect(connect, { maxAttemptCount, signal, onAttempt }) {
     for (let attempt = 1; ; attempt += 1) {
-        const nextAttemptAtMs = Date.now() + MIN_ATTEMPT_INTERVAL_MS;
+        const nextAttemptAtMs = performance.now() + MIN_ATTEMPT_INTERVAL_MS;
         onAttempt?.(attempt);
         try {
             return await connect(signal);
@@ -33,7 +33,7 @@ async function retryConnect(connect, { maxAttemptCount, signal, onAttempt }) {
                 throw error;
             }
         }
-        await waitMs(Math.max(nextAttemptAtMs - Date.now(), 0), signal);
+        await waitMs(Math.max(nextAttemptAtMs - performance.now(), 0), signal);
     }
 }
 
@@ -55,7 +55,7 @@ export function runReconnect(connect, { lifecycle, signal, onAttempt }) {
     return retryConnect(addAttemptTimeout(connect, lifecycle), options);
 }
 
-/** As many attempts as fit in 45 s. */
+/** As many attempts as fit in 45 s. The app makes none in the background, so that timeout is suspended too. */
 export function runRebootReconnect(connect, { lifecycle, signal }) {
     const timedConnect = addAttemptTimeout(connect, lifecycle);
     return runWithConnectTimeout(

@@ -5,13 +5,13 @@ const MAX_SUSPENSION_MS = 35_000;
 
 /** Starts a timer that is suspended while the app is inactive, and returns the function that stops it. */
 function startSuspendableTimer({ timeoutMs, lifecycle, onTimeout }) {
-    let deadlineMs = Date.now() + timeoutMs;
+    let deadlineMs = performance.now() + timeoutMs;
     const latestDeadlineMs = deadlineMs + MAX_SUSPENSION_MS;
     let suspendedAtMs = null;
     let timerId;
 
     function restartTimer(isActive) {
-        const nowMs = Date.now();
+        const nowMs = performance.now();
         if (suspendedAtMs !== null) {
             deadlineMs = Math.min(deadlineMs + nowMs - suspendedAtMs, latestDeadlineMs);
         }

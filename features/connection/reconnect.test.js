@@ -63,6 +63,28 @@ describe('when the first two attempts fail at once', () => {
     });
 });
 
+test("fails within 35 s when the phone's clock is set back during an attempt", async () => {
+    app.device.powerOff();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    jest.setSystemTime(Date.now() - 3_600_000);
+    await jest.advanceTimersByTimeAsync(34_000);
+
+    expect(getConnection().state).toBe('failed');
+});
+
+test('does not count 30 s in the background toward the 45 s after a reboot', async () => {
+    const clientPromise = getConnection().rebootDevice(app.device.powerOff);
+    app.appState.setActive(false);
+    await jest.advanceTimersByTimeAsync(30_000);
+    app.appState.setActive(true);
+    await jest.advanceTimersByTimeAsync(40_000);
+
+    app.device.powerOn();
+
+    expect((await advanceUntilSettled(clientPromise)).info.serial).toBe('CP-240117');
+});
+
 test('refuses another serial at the same BLE id', async () => {
     app.device.setSerial('CP-999999');
     app.device.dropLink();
