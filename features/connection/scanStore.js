@@ -26,7 +26,7 @@ function mergeAdvertisement(previous, { bleId, localName, manufacturerData, rssi
     };
 }
 
-export function createScanStore({ transport, crashReporter, bluetooth, connection }) {
+export function createScanStore({ transport, crashReporter, lifecycle, bluetooth, connection }) {
     const devicesByBleId = new Map();
     let releaseScan = null;
 
@@ -101,6 +101,11 @@ export function createScanStore({ transport, crashReporter, bluetooth, connectio
     );
     // Scanning while connecting slows the connection and makes Android's status 133 more frequent.
     connection.subscribe(selectIsConnecting, (isConnecting) => isConnecting && store.getState().stopScan());
+    // Timers do not run in the background, so nothing else would end the native scan there.
+    lifecycle.subscribe(
+        ({ isActive }) => isActive,
+        (isActive) => !isActive && store.getState().stopScan(),
+    );
     bluetooth.subscribe(
         ({ state }) => state,
         (state) => state !== 'on' && store.getState().resetScan(),

@@ -54,6 +54,14 @@ test('completes after 10 s and stops the native scan', async () => {
     expect(app.connection.getState().state).toBe('idle');
 });
 
+test('stops the native scan when the app goes to the background', async () => {
+    await scanForMs(1000);
+
+    app.appState.setActive(false);
+
+    expect(app.simulator.getState().scanCount).toBe(0);
+});
+
 test('starts one native scan for two quick taps', async () => {
     await Promise.all([getScan().startScan(), getScan().startScan()]);
 
