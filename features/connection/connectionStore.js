@@ -193,8 +193,9 @@ export function createConnectionStore(dependencies) {
         }
     }
 
-    function acceptClient(client, { bleId, name, lastRssi }) {
+    function acceptClient(client, { bleId, name: advertisedName, lastRssi }) {
         const { serial, model, firmwareVersion } = client.info;
+        const name = deviceHistory.getState().devices.find((other) => other.serial === serial)?.name ?? advertisedName;
         const device = { serial, bleId, name, model, firmwareVersion, lastSeenAt: Date.now(), lastRssi };
         deviceHistory.getState().saveDevice(device);
         store.setState({ state: 'connected', device, client, attempt: 0 });

@@ -1,3 +1,4 @@
+import { COMMAND, STATUS } from '../../services/protocol/commands';
 import { advanceUntil, advanceUntilSettled, launchTestStores, restartStores } from '../../test/support/storeHarness';
 import { startConnection } from '../../test/support/testEnvironment';
 
@@ -32,6 +33,17 @@ test('lists a connected device in the history after a restart, under its site na
     expect(app.deviceHistory.getState().devices).toMatchObject([
         { serial: 'CP-240117', name: 'Gebze KM 42', model: 'CP-100', firmwareVersion: '2.3.1', lastRssi: -60 },
     ]);
+});
+
+test('keeps the stored site name when the advertisement has none', async () => {
+    await connectUntilSettled();
+    await jest.advanceTimersByTimeAsync(1000);
+    getConnection().disconnectDevice();
+    app.device.forceStatus(STATUS.REJECTED, { command: COMMAND.CONFIG_READ, count: Infinity });
+
+    await connectUntilSettled();
+
+    expect(app.deviceHistory.getState().devices).toMatchObject([{ name: 'Gebze KM 42' }]);
 });
 
 test('fails at 15 s and cancels the native attempt when it never settles', async () => {
