@@ -1,5 +1,5 @@
+import { createDeadlineTimer } from '../../utils/deadlineTimer';
 import { getErrorCode } from '../../utils/errors';
-import { createDeadlineTimer } from '../protocol/deadlineTimer';
 import { LinkError } from './linkError';
 
 const WRITE_TIMEOUT_MS = 2000;

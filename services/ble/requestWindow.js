@@ -1,5 +1,5 @@
+import { createDeadlineTimer } from '../../utils/deadlineTimer';
 import { isFirmwareCommand, readCorrelation, RESPONSE_FLAG, STATUS } from '../protocol/commands';
-import { createDeadlineTimer } from '../protocol/deadlineTimer';
 import { createFrameWriter } from './frameWriter';
 import { LinkError } from './linkError';
 

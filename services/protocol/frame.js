@@ -1,6 +1,6 @@
 import calculateCrc16 from 'crc/calculators/crc16ccitt';
 
-import { createDeadlineTimer } from './deadlineTimer';
+import { createDeadlineTimer } from '../../utils/deadlineTimer';
 import { ProtocolError } from './protocolError';
 
 const START_BYTE = 0xa5;
