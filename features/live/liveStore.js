@@ -21,7 +21,7 @@ import { createSelectorStore } from '../../utils/store';
  * @property {number} alarmFlags The bits of `ALARM_FLAG`.
  */
 
-export const CHART_DURATION_MS = 300_000;
+const CHART_DURATION_MS = 300_000;
 
 const INITIAL_STATE = {
     /** @type {LiveReading | null} The current device's latest reading. Only a new reading or device replaces it. */

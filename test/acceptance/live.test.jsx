@@ -73,6 +73,14 @@ test('shows the seven values, their limits and the assessment', async () => {
     expect(screen.getByTestId('live-status')).toHaveTextContent(/^Protected168\smV marginIR drop324\smV/);
 });
 
+test("the chart's time axis starts at the first reading until there are 5 minutes of them", async () => {
+    await renderConnectedApp();
+
+    await advanceTimeMs(30_000);
+
+    expect(getCard('chart').getAllByText(/^\d\d:\d\d:\d\d$/)[0]).toHaveTextContent(/^09:41:0/);
+});
+
 test('gives hints but no assessment when OFF is not measured', async () => {
     await renderLive({ onMv: 310, offMv: null, outA: 0 });
 

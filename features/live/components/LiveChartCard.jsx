@@ -10,12 +10,12 @@ import ThemedText from '../../../components/ThemedText';
 import TouchTarget from '../../../components/TouchTarget';
 import { useFormatters } from '../../preferences/useFormatters';
 import PotentialChart from '../../protection/components/PotentialChart';
-import { CHART_DURATION_MS } from '../liveStore';
 import { useLiveLayout } from '../useLiveLayout';
 
 const QUANTITIES = ['onMv', 'offMv'];
 const MIN_CHART_HEIGHT = 104;
 const TIME_AXIS_HEIGHT = 22;
+const MIN_TIME_SPAN_MS = 10_000;
 
 const isReadingPoint = (point) => 'onMv' in point;
 
@@ -48,7 +48,9 @@ export default function LiveChartCard({ points, endMs }) {
     const [chartHeight, setChartHeight] = useState(MIN_CHART_HEIGHT);
     const [selectedPoint, setSelectedPoint] = useState(null);
     const cursorPoint = points.find((point) => point === selectedPoint);
-    // The lines are too short to see in the first seconds, so the current reading is marked as well.
+    // The time axis grows with the readings, so that a short visit uses the chart's whole width.
+    const startMs = Math.min(points[0]?.timeMs ?? endMs, endMs - MIN_TIME_SPAN_MS);
+    // A single reading draws no line, so the current one is marked as well.
     const currentPoint = points.slice(-1).find(isReadingPoint);
 
     return (
@@ -70,7 +72,7 @@ export default function LiveChartCard({ points, endMs }) {
                 <View style={StyleSheet.absoluteFill}>
                     <PotentialChart
                         points={points}
-                        startMs={endMs - CHART_DURATION_MS}
+                        startMs={startMs}
                         endMs={endMs}
                         height={Math.max(chartHeight, MIN_CHART_HEIGHT) - TIME_AXIS_HEIGHT}
                         formatTime={formatTimeWithSeconds}
