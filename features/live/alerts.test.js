@@ -5,7 +5,7 @@ const { ON, OFF, AC } = ALARM_FLAG;
 
 function detectAlerts(alarmFlagsSequence) {
     const detectNewAlerts = createAlertDetector();
-    return alarmFlagsSequence.flatMap((alarmFlags) => detectNewAlerts({ alarmFlags }, false));
+    return alarmFlagsSequence.flatMap((alarmFlags) => detectNewAlerts({ alarmFlags, acV: 2 }));
 }
 
 test('reports each lasting alarm once', () => {
@@ -21,5 +21,5 @@ test('reports an alarm that returns after 10 readings without it', () => {
 });
 
 test('puts the shock hazard before the alarms', () => {
-    expect(createAlertDetector()({ alarmFlags: AC }, true)).toEqual(['shockHazard', 'acV']);
+    expect(createAlertDetector()({ alarmFlags: AC, acV: 15 })).toEqual(['shockHazard', 'acV']);
 });

@@ -1,3 +1,4 @@
+import { createAlertDetector } from './alerts';
 import { createPhoneClock } from './phoneClock';
 import { startPolling } from './startPolling';
 import { createStoreHook } from '../../hooks/useStores';
@@ -32,6 +33,8 @@ const INITIAL_STATE = {
     ageMs: 0,
     /** @type {{ timeMs: number, onMv?: ?number, offMv?: ?number }[]} A point without values marks a gap. */
     points: [],
+    /** @type {{ alerts: string[], acV: ?number } | null} Only a reading with a new alarm or hazard replaces it. */
+    alertEvent: null,
     isPaused: false,
     /** Why the latest poll failed while the link stayed up. */
     error: null,
@@ -42,6 +45,7 @@ export const useLiveStore = createStoreHook('live');
 /** Polls the connected device unless the user paused, the app is inactive or an operation holds the link. */
 export function createLiveStore({ connection, lifecycle, crashReporter }) {
     const phoneClock = createPhoneClock();
+    let detectNewAlerts = createAlertDetector();
     let polledClient = null;
     let stopPolling = null;
 
@@ -69,6 +73,7 @@ export function createLiveStore({ connection, lifecycle, crashReporter }) {
 
     function publishReading({ unixSeconds, ...values }) {
         const { nowMs, points } = advanceTimeline();
+        const alerts = detectNewAlerts(values);
         store.setState({
             reading: { ...values, deviceSerial: polledClient.info.serial, ts: unixSeconds * 1000, receivedAtMs: nowMs },
             points: [...points, { timeMs: nowMs, onMv: values.onMv, offMv: values.offMv }],
@@ -76,6 +81,7 @@ export function createLiveStore({ connection, lifecycle, crashReporter }) {
             ageMs: 0,
             isStale: false,
             error: null,
+            ...(alerts.length > 0 && { alertEvent: { alerts, acV: values.acV } }),
         });
     }
 
@@ -111,14 +117,19 @@ export function createLiveStore({ connection, lifecycle, crashReporter }) {
         store.setState({ error: null, ...(nextClient && advanceTimeline()) });
     }
 
+    function resetState(nextState) {
+        detectNewAlerts = createAlertDetector();
+        store.setState(nextState);
+    }
+
     connection.subscribe(
         (state) => state.device?.serial,
-        () => store.setState(INITIAL_STATE),
+        () => resetState(INITIAL_STATE),
     );
-    // A pause lasts through a link loss, but not through the user's Disconnect.
+    // A pause and the reported alerts last through a link loss, but not through the user's Disconnect.
     connection.subscribe(
         ({ state }) => state,
-        (state) => state === 'idle' && store.setState({ isPaused: false }),
+        (state) => state === 'idle' && resetState({ isPaused: false }),
     );
     lifecycle.subscribe((state) => state.isActive, phoneClock.recordSuspension);
     connection.subscribe(updatePolling);

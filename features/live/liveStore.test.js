@@ -25,6 +25,34 @@ async function countPolls(durationMs) {
     return app.device.getCommandCount(COMMAND.LIVE_READING);
 }
 
+describe('after a shock hazard was reported', () => {
+    let firstAlertEvent;
+
+    beforeEach(async () => {
+        app.device.setLiveOverrides({ acV: 15 });
+        await advanceTimeMs(1000);
+        firstAlertEvent = getLiveState().alertEvent;
+    });
+
+    test('a link loss does not report it again', async () => {
+        app.device.dropLink();
+
+        await advanceTimeMs(5000);
+
+        expect(getLiveState()).toMatchObject({ isStale: false, alertEvent: { alerts: ['shockHazard'] } });
+        expect(getLiveState().alertEvent).toBe(firstAlertEvent);
+    });
+
+    test('a connection after Disconnect reports it again', async () => {
+        app.connection.getState().disconnectDevice();
+
+        await connectTestDevice(app);
+
+        expect(getLiveState().alertEvent).toEqual({ alerts: ['shockHazard'], acV: 15 });
+        expect(getLiveState().alertEvent).not.toBe(firstAlertEvent);
+    });
+});
+
 describe('polling', () => {
     test('publishes the seven values with the serial, the device time and the phone time', async () => {
         const values = { onMv: -1342, offMv: -1018, outV: 12.45, outA: 3.82, acV: 2.1, batteryPct: 86, tempC: 11.4 };

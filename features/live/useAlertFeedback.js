@@ -1,10 +1,11 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { createAlertDetector } from './alerts';
+import { useLiveStore } from './liveStore';
+import { useToastStore } from '../../hooks/useStores';
 import { playHaptic } from '../../services/platform/haptics';
+import { useFormatters } from '../preferences/useFormatters';
 
 function translateAlert(alert, t) {
     return alert === 'shockHazard'
@@ -12,17 +13,41 @@ function translateAlert(alert, t) {
         : t('live.alarmAnnouncement', { quantity: t(`protection.quantities.${alert}`) });
 }
 
-/** Announces each new alarm or shock hazard once, with a haptic, while the screen is focused. */
-export function useAlertFeedback({ reading, isStale, hasShockHazard }) {
+/**
+ * Announces each new alarm or shock hazard once, with a haptic. Outside Live a toast does both, and stays until it
+ * expires or Live opens. Call it once for the app.
+ */
+export function useAlertFeedback(isLiveSelected) {
     const { t } = useTranslation();
-    const isEnabled = useIsFocused() && !isStale;
-    const [detectNewAlerts] = useState(createAlertDetector);
+    const { formatDecimal } = useFormatters();
+    const alertEvent = useLiveStore((state) => state.alertEvent);
+    const showToast = useToastStore((state) => state.showToast);
+    const dismissToast = useToastStore((state) => state.dismissToast);
+    const hasAlertToast = useToastStore(({ toast }) => Boolean(toast?.isLiveAlert));
+
+    const reportAlerts = useEffectEvent(({ alerts, acV }) => {
+        const titles = alerts.map((alert) => translateAlert(alert, t));
+        const isHazard = alerts.includes('shockHazard');
+        if (isLiveSelected) {
+            AccessibilityInfo.announceForAccessibility(titles.join('. '));
+            playHaptic(isHazard ? 'failure' : 'warning');
+            return;
+        }
+        const message = isHazard
+            ? t('protection.shockHazard.message', { voltage: formatDecimal(acV, 2) })
+            : t('live.alarmMessage');
+        showToast({ type: 'error', title: titles[0], message, isLiveAlert: true });
+    });
 
     useEffect(() => {
-        const alerts = isEnabled ? detectNewAlerts(reading, hasShockHazard) : [];
-        if (alerts.length > 0) {
-            AccessibilityInfo.announceForAccessibility(alerts.map((alert) => translateAlert(alert, t)).join('. '));
-            playHaptic(alerts.includes('shockHazard') ? 'failure' : 'warning');
+        if (alertEvent) {
+            reportAlerts(alertEvent);
         }
-    }, [detectNewAlerts, hasShockHazard, isEnabled, reading, t]);
+    }, [alertEvent]);
+
+    useEffect(() => {
+        if (isLiveSelected && hasAlertToast) {
+            dismissToast();
+        }
+    }, [isLiveSelected, hasAlertToast, dismissToast]);
 }

@@ -23,6 +23,10 @@ export function getProtectionStatus(offMv, criteria) {
     return offMv < criteria.minMv ? 'overProtected' : 'protected';
 }
 
+export function hasShockHazard({ acV }) {
+    return acV !== null && acV >= SHOCK_HAZARD_AC_V;
+}
+
 /** @returns {('polarity' | 'anodeCircuit' | 'supply')[]} */
 function getHints({ onMv, outV, outA }) {
     const hasNoCurrent = outV !== null && outA !== null && outA < MIN_FLOWING_CURRENT_A;
@@ -35,12 +39,12 @@ function getHints({ onMv, outV, outA }) {
 
 /** `marginMv` is the distance to the nearer limit, from inside or outside the protected range. */
 export function assessReading(reading, criteria) {
-    const { onMv, offMv, acV } = reading;
+    const { onMv, offMv } = reading;
     return {
         status: getProtectionStatus(offMv, criteria),
         marginMv: offMv === null ? null : Math.min(Math.abs(offMv - criteria.minMv), Math.abs(offMv - criteria.maxMv)),
         irDropMv: offMv === null || onMv === null ? null : offMv - onMv,
-        hasShockHazard: acV !== null && acV >= SHOCK_HAZARD_AC_V,
+        hasShockHazard: hasShockHazard(reading),
         hints: getHints(reading),
     };
 }

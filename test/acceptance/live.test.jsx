@@ -178,6 +178,17 @@ test('announces a new hazard and alarm once with a haptic, and no ordinary readi
     expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
 });
 
+test('shows a new hazard on another tab as a toast, until Live opens', async () => {
+    const { device } = await renderConnectedApp();
+    await openTab('Home');
+
+    await setLiveValues(device, { acV: 18 });
+    expect(screen.getByText(/^18\.00\sV AC/)).toBeOnTheScreen();
+    await openTab('Live');
+
+    expect(screen.getAllByText('Shock hazard')).toHaveLength(1);
+});
+
 test('a new reading re-renders only the Live screen', async () => {
     const { device } = await renderLive();
     for (const tabName of ['Archives', 'Device', 'Settings', 'Live']) {

@@ -11,6 +11,7 @@ import { playHaptic } from '../../../services/platform/haptics';
 import { useConnectionStore } from '../../connection/connectionStore';
 import { useConnectionFeedback } from '../../connection/useConnectionFeedback';
 import { useFirmwareStore } from '../../firmware/firmwareStore';
+import { useAlertFeedback } from '../../live/useAlertFeedback';
 
 /** The tabs in order, by route name. */
 export const TABS = {
@@ -27,6 +28,7 @@ export default function MainTabs({ state: navigationState, navigation }) {
     const isConnected = useConnectionStore((state) => state.client !== null);
     const hasFirmwareJob = useFirmwareStore((state) => state.job !== null);
     useConnectionFeedback();
+    useAlertFeedback(navigationState.routes[navigationState.index].name === 'live');
 
     function openTab(route) {
         playHaptic('selection');

@@ -11,7 +11,6 @@ import { assessReading } from '../../protection/assessment';
 import ProtectionHint from '../../protection/components/ProtectionHint';
 import ShockHazardWarning from '../../protection/components/ShockHazardWarning';
 import { useCriteria } from '../../protection/criteriaStore';
-import { useAlertFeedback } from '../useAlertFeedback';
 import { useLiveLayout } from '../useLiveLayout';
 
 const EMPTY_READING = {
@@ -33,7 +32,6 @@ export default function LiveDashboard({ liveState, ageText }) {
     const assessment = assessReading(reading, useCriteria());
     const { hasShockHazard, hints } = assessment;
     const valueProps = { reading, isStale, ageText };
-    useAlertFeedback({ reading, isStale, hasShockHazard });
 
     // The hazard warning does not scroll away, and stays when the reading becomes stale: the voltage is still there.
     return (
