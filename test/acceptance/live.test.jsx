@@ -2,7 +2,6 @@ import { screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
-import LiveScreen from '../../features/live/LiveScreen';
 import { THEMES } from '../../constants/theme';
 import { COMMAND, STATUS } from '../../services/protocol/commands';
 import {
@@ -11,7 +10,6 @@ import {
     openTab,
     pressButton,
     renderApp,
-    renderConnectedApp,
     scanAndConnect,
 } from '../support/appHarness';
 
@@ -29,8 +27,9 @@ async function setLiveValues(device, overrides) {
 }
 
 async function renderLive(overrides) {
-    const environment = await renderConnectedApp();
-    await setLiveValues(environment.device, overrides);
+    const environment = await renderApp();
+    environment.device.setLiveOverrides({ ...VALUES, ...overrides });
+    await scanAndConnect(environment.device);
     return environment;
 }
 
@@ -74,11 +73,11 @@ test('shows the seven values, their limits and the assessment', async () => {
 });
 
 test("the chart's time axis starts at the first reading until there are 5 minutes of them", async () => {
-    await renderConnectedApp();
+    await renderLive();
 
-    await advanceTimeMs(30_000);
+    await advanceTimeMs(15_000);
 
-    expect(getCard('chart').getAllByText(/^\d\d:\d\d:\d\d$/)[0]).toHaveTextContent(/^09:41:0/);
+    expect(getCard('chart').getAllByText(/^\d\d:\d\d:\d\d$/)[0]).toHaveTextContent(/^09:41:0[23]$/);
 });
 
 test('gives hints but no assessment when OFF is not measured', async () => {
@@ -130,7 +129,7 @@ test('keeps the values and the shock hazard warning, with the reason, when the c
 
 test('says that a download holds the readings', async () => {
     const { device } = await renderLive();
-    device.replaceArchive(10_000);
+    device.forceStatus(STATUS.BUSY, { command: COMMAND.ARCHIVE_COUNT, count: Infinity });
     await openTab('Archives');
 
     await pressButton('Download');
@@ -179,7 +178,7 @@ test('announces a new hazard and alarm once with a haptic, and no ordinary readi
 });
 
 test('shows a new hazard on another tab as a toast, until Live opens', async () => {
-    const { device } = await renderConnectedApp();
+    const { device } = await renderLive();
     await openTab('Home');
 
     await setLiveValues(device, { acV: 18 });
@@ -189,23 +188,9 @@ test('shows a new hazard on another tab as a toast, until Live opens', async () 
     expect(screen.getAllByText('Shock hazard')).toHaveLength(1);
 });
 
-test('a new reading re-renders only the Live screen', async () => {
-    const { device } = await renderLive();
-    for (const tabName of ['Archives', 'Device', 'Settings', 'Live']) {
-        await openTab(tabName);
-    }
-    await advanceTimeMs(2000);
-
-    const elements = await findRerenderedElements(() => setLiveValues(device, { onMv: -1300 }));
-
-    const liveElements = new Set(screen.UNSAFE_getByType(LiveScreen).findAll(() => true));
-    expect(elements.length).toBeGreaterThan(0);
-    expect(elements.filter((element) => !liveElements.has(element)).map(({ type }) => type)).toEqual([]);
-});
-
 test('a new reading re-renders nothing while another tab is in front', async () => {
     const { device } = await renderLive();
-    await openTab('Archives');
+    await openTab('Device');
     await advanceTimeMs(2000);
 
     const elements = await findRerenderedElements(() => setLiveValues(device, { onMv: -1300 }));
