@@ -32,6 +32,18 @@ test('scan without a result', async ({ app, captureState }) => {
     await captureState('home-scan-failed');
 });
 
+test('pairing failures', async ({ app, captureState }) => {
+    await app.callDevice(HEALTHY_SERIAL, 'setPairingMode', false);
+    await app.scanAndTapDevice();
+    await waitForText(app, 'errors.pairing_mode_required.title');
+    await captureState('home-pairing-mode-required');
+
+    await app.callDevice(HEALTHY_SERIAL, 'failNextPairing', { code: 'bond_lost' });
+    await app.pressButton(app.t('connection.reconnect'));
+    await waitForText(app, 'errors.bond_lost.title');
+    await captureState('home-bond-lost');
+});
+
 test('connection states', async ({ app, captureState }) => {
     await app.callDevice(HEALTHY_SERIAL, 'setPairingDelay', 8000);
     await app.callDevice(HEALTHY_SERIAL, 'setWrongProof', true);

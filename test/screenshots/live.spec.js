@@ -26,7 +26,9 @@ async function fillChart(app, page, durationMs) {
 test('assessments', async ({ app, page, captureState }) => {
     await app.signIn();
     await app.connectDevice();
-    await fillChart(app, page, 300_000);
+    await fillChart(app, page, 10_000);
+    await captureState('live-first-seconds');
+    await fillChart(app, page, 290_000);
     await expectText(app, 'protection.status.protected');
     await captureState('live-protected', { includeTablet: true });
 
@@ -44,6 +46,11 @@ test('assessments', async ({ app, page, captureState }) => {
     await setValues(app, { onMv: 310, offMv: null, outV: 24, outA: 0 });
     await expectText(app, 'protection.status.notMeasured');
     await captureState('live-hints');
+
+    await app.openTab('home');
+    await setValues(app, { acV: 18.4 });
+    await expectText(app, 'protection.shockHazard.title');
+    await captureState('live-hazard-on-home');
 });
 
 test('connection states', async ({ app, page, captureState }) => {
