@@ -38,12 +38,15 @@ export function describeValues({ field, oldValue, newValue }, context) {
     };
 }
 
-function describeDetail({ field, oldValue, newValue, storedValue, errorCode }, status, context) {
+const isUnrequested = ({ field, oldValue, newValue }) => CONFIG_FIELDS.includes(field) && oldValue === newValue;
+
+function describeDetail(change, status, context) {
+    const { field, storedValue, errorCode } = change;
+    if (isUnrequested(change)) {
+        return context.t('configuration.unrequestedDetail');
+    }
     if (status === 'mismatch') {
-        const value = formatChangeValue(field, storedValue, context);
-        return CONFIG_FIELDS.includes(field) && oldValue === newValue
-            ? context.t('configuration.unrequestedValue', { value })
-            : context.t('configuration.storedValue', { value });
+        return context.t('configuration.storedValue', { value: formatChangeValue(field, storedValue, context) });
     }
     if (status === 'unverified') {
         return context.t('configuration.unverifiedDetail');
@@ -60,8 +63,9 @@ function describeDetail({ field, oldValue, newValue, storedValue, errorCode }, s
  */
 export function describeChange(change, context) {
     const status = getChangeStatus(change);
+    const newValue = isUnrequested(change) ? change.storedValue : change.newValue;
     return {
-        ...describeValues(change, context),
+        ...describeValues({ ...change, newValue }, context),
         status,
         resultText: context.t(`configuration.results.${status}`),
         detailText: describeDetail(change, status, context),

@@ -24,6 +24,13 @@ test.each([
     expect(describeOverrides({ field, newValue })).toMatchObject({ label, newText });
 });
 
+test('shows the stored value of a field that changed without being sent', () => {
+    expect(describeOverrides({ result: 'mismatch', newValue: '-1600', storedValue: '-1490' })).toMatchObject({
+        newText: '−1490\u00A0mV',
+        detailText: 'Changed on the device without being sent',
+    });
+});
+
 test('uses the language and the unit', () => {
     expect(describeOverrides({}, { language: 'tr', potentialUnit: 'V' })).toMatchObject({
         oldText: '−1,600\u00A0V',
@@ -34,11 +41,6 @@ test('uses the language and the unit', () => {
 test.each([
     ['Verified', null, {}],
     ['Mismatch', 'The device holds −1490\u00A0mV', { result: 'mismatch', storedValue: '-1490' }],
-    [
-        'Mismatch',
-        'Not sent, but the device now holds −1490\u00A0mV',
-        { result: 'mismatch', newValue: '-1600', storedValue: '-1490' },
-    ],
     ['Unverified', 'Not read back from the device', { result: 'failed', isVerified: false }],
     ['Rejected', null, { result: 'failed', errorCode: 'out_of_range' }],
     ['Cancelled', null, { result: 'failed', errorCode: 'cancelled' }],

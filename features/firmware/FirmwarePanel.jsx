@@ -42,11 +42,11 @@ function FirmwareContent() {
 }
 
 export default function FirmwarePanel() {
-    const isRunning = useFirmwareStore(({ job }) => isJobRunning(job));
+    const scrollKey = useFirmwareStore(({ file, job }) => `${file?.imageCrc32}/${isJobRunning(job)}`);
 
-    // The key resets the scroll offset when a job starts or ends, because its progress and result are at the top.
+    // The key resets the scroll offset for a new file, job or result, because versions and progress are at the top.
     return (
-        <ScrollContent key={isRunning}>
+        <ScrollContent key={scrollKey}>
             <FirmwareContent />
         </ScrollContent>
     );
