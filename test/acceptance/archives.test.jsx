@@ -141,6 +141,16 @@ test('tapping an excursion opens the zoomed chart at its worst record', async ()
     expect(screen.getByLabelText('The charts show 3 h')).toBeOnTheScreen();
 });
 
+test('the cursor shows the worst record when an earlier record has the same timestamp', async () => {
+    const samples = createSamples(8);
+    await openSession([...samples, { ...samples[4], offMv: -700 }]);
+    await selectOption('Summary');
+
+    await pressButton(/worst −700 mV/);
+
+    expect(screen.getByText('−700 mV')).toBeOnTheScreen();
+});
+
 test('an open session shows the records that its download adds', async () => {
     const { device } = await renderConnectedApp({ linkProfile: 'legacy' });
     device.replaceArchive(1000);

@@ -1,5 +1,5 @@
 import { getBoundaryRows } from './discontinuities';
-import { decodeQuantity } from './quantities';
+import { decodeQuantity, QUANTITY_KEYS } from './quantities';
 import { aggregateRows } from './statistics';
 import { findRowAtTime, findRowRange, getTimeline } from './timeline';
 
@@ -20,10 +20,11 @@ function findBucketEdges(timeline, range, bucketCount) {
     return [...new Set([Math.max(startRow - 1, 0), ...startRows, endRow, Math.min(endRow + 1, timeline.length)])];
 }
 
-function createPoint(timeline, keys, row) {
-    const point = { timeMs: timeline.unixSeconds[row] * 1000 };
-    for (const key of keys) {
-        point[key] = decodeQuantity(key, timeline[key][row]);
+/** A point holds every quantity of its record, so that one point serves as the cursor of all charts. */
+export function createChartPoint(columns, row) {
+    const point = { timeMs: columns.unixSeconds[row] * 1000 };
+    for (const key of QUANTITY_KEYS) {
+        point[key] = decodeQuantity(key, columns[key][row]);
     }
     return point;
 }
@@ -60,7 +61,7 @@ export function downsampleRecords(columns, keys, range, bucketCount = DEFAULT_BU
             rows.add(endRow - 1);
         }
         for (const row of [...rows].sort((first, second) => first - second)) {
-            points.push(createPoint(timeline, keys, row));
+            points.push(createChartPoint(timeline, row));
         }
     }
     return points;

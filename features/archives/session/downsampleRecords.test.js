@@ -16,7 +16,7 @@ test.each([0, 63, 77_777, 99_999])('keeps one −700 mV record at row %i of 100,
 
     const points = downsampleAll(createOffColumns(offValues));
 
-    expect(points).toContainEqual({ timeMs: getTimeMs(row * 15), offMv: -700 });
+    expect(points).toContainEqual(expect.objectContaining({ timeMs: getTimeMs(row * 15), offMv: -700 }));
     expect(points.length).toBeLessThan(200);
 });
 

@@ -12,7 +12,7 @@ import { NOT_MEASURED } from '../recordColumns';
  * @property {number} startMs
  * @property {number} durationS Each record stands for one archive interval.
  * @property {number} worstMv
- * @property {number} worstAtMs
+ * @property {number} worstRow
  */
 
 export const isOutsideCriteria = (status) => status === 'underProtected' || status === 'overProtected';
@@ -53,7 +53,7 @@ function createExcursion(columns, { status, startRow, endRow }) {
         startMs: unixSeconds[startRow] * 1000,
         durationS: unixSeconds[endRow - 1] - unixSeconds[startRow] + getRecordIntervalS(columns, endRow - 1),
         worstMv: offMv[worstRow],
-        worstAtMs: unixSeconds[worstRow] * 1000,
+        worstRow,
     };
 }
 

@@ -46,7 +46,7 @@ describe('excursions', () => {
                 startMs: FIRST_RECORD_MS + RECORD_INTERVAL_MS,
                 durationS: 2700,
                 worstMv: -700,
-                worstAtMs: FIRST_RECORD_MS + 2 * RECORD_INTERVAL_MS,
+                worstRow: 2,
             },
         ]);
     });

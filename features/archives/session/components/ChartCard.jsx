@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,11 +15,10 @@ import { downsampleRecords, findNearestPoint } from '../downsampleRecords';
 import { formatQuantityWithUnit } from '../quantities';
 import { getSpanMs } from '../viewport';
 
-const DAY_MS = 86_400_000;
 const SERIES_TONES = { onMv: 'seriesOn', offMv: 'seriesOff' };
 
 function getTimeAxisProps(viewport, { formatDate, formatDayMonth, formatTime }, isCompact) {
-    const spanDays = getSpanMs(viewport) / DAY_MS;
+    const spanDays = getSpanMs(viewport) / millisecondsInDay;
     const [shortLabelCount, longLabelCount] = isCompact ? [3, 2] : [4, 3];
     if (spanDays > 360) {
         return { formatTime: formatDate, timeLabelCount: longLabelCount };
@@ -97,7 +97,7 @@ function ChartCard({ chart, chartState, onCursorChange, onViewportChange }) {
         endMs: viewport.endMs,
         cursorPoint: hasCursor ? readoutPoint : null,
         // The cursor snaps to a drawn point, so that a touch near a spike selects the spike.
-        onCursorMove: (timeMs) => onCursorChange(findNearestPoint(points, viewport, timeMs)?.timeMs ?? null),
+        onCursorMove: (timeMs) => onCursorChange(findNearestPoint(points, viewport, timeMs)),
         onPinch: onViewportChange,
         onTwoFingerDrag: (widthFraction) => onViewportChange({ shiftFraction: -widthFraction }),
     };

@@ -8,9 +8,9 @@ import { SPACING } from '../../../../constants/layout';
 import { useContentStyle } from '../../../../hooks/useContentStyle';
 import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { createStylesHook } from '../../../../hooks/useTheme';
-import { getRecord } from '../../recordColumns';
+import { createChartPoint } from '../downsampleRecords';
 import { calculateStatistics } from '../statistics';
-import { findRowAtTime, findRowRange, getTimeline } from '../timeline';
+import { findRowRange, getTimeline } from '../timeline';
 import { getChartBounds, getExcursionRange, getSpanMs, transformViewport } from '../viewport';
 
 // The first chart takes its series and scale from PotentialChart.
@@ -21,14 +21,9 @@ const CHARTS = [
     { keys: ['acV'], series: [{ key: 'acV', tone: 'accent' }], minValueSpan: 6 },
 ];
 
-/** Returns the record at `cursorMs` or, when that is null, the newest visible one; null when none is visible. */
-function getReadoutPoint(timeline, viewport, cursorMs) {
+function findNewestVisiblePoint(timeline, viewport) {
     const { startRow, endRow } = findRowRange(timeline, viewport);
-    if (startRow === endRow) {
-        return null;
-    }
-    const record = getRecord(timeline, cursorMs === null ? endRow - 1 : findRowAtTime(timeline, cursorMs));
-    return { ...record, timeMs: record.unixSeconds * 1000 };
+    return startRow < endRow ? createChartPoint(timeline, endRow - 1) : null;
 }
 
 /** Four charts with one viewport and one cursor. They open on `initialExcursion` when it is given. */
@@ -41,17 +36,21 @@ export default function ChartView({ columns, initialExcursion }) {
     const [zoomedRange, setZoomedRange] = useState(() =>
         initialExcursion ? transformViewport(getExcursionRange(initialExcursion), bounds) : null,
     );
-    const [cursorMs, setCursorMs] = useState(initialExcursion?.worstAtMs ?? null);
+    // The cursor holds a record and not a time, because records can share a timestamp after a clock jump.
+    const [cursorPoint, setCursorPoint] = useState(() =>
+        initialExcursion ? createChartPoint(columns, initialExcursion.worstRow) : null,
+    );
     const viewport = zoomedRange ?? bounds;
     const statistics = useMemo(
         () => calculateStatistics(timeline, findRowRange(timeline, viewport)),
         [timeline, viewport],
     );
-    const hasCursor = cursorMs !== null && cursorMs >= viewport.startMs && cursorMs <= viewport.endMs;
+    const cursorFraction = cursorPoint ? (cursorPoint.timeMs - viewport.startMs) / getSpanMs(viewport) : -1;
+    const hasCursor = cursorFraction >= 0 && cursorFraction <= 1;
     const chartState = useMemo(() => {
-        const readoutPoint = getReadoutPoint(timeline, viewport, hasCursor ? cursorMs : null);
+        const readoutPoint = hasCursor ? cursorPoint : findNewestVisiblePoint(timeline, viewport);
         return { columns, viewport, statistics, hasCursor, readoutPoint };
-    }, [columns, timeline, viewport, statistics, hasCursor, cursorMs]);
+    }, [columns, timeline, viewport, statistics, hasCursor, cursorPoint]);
 
     // The touched chart follows a gesture at once. React renders the others when it has time.
     const [touchedChart, setTouchedChart] = useState(CHARTS[0]);
@@ -73,7 +72,7 @@ export default function ChartView({ columns, initialExcursion }) {
                 <ZoomControls
                     viewport={viewport}
                     bounds={bounds}
-                    focalFraction={hasCursor ? (cursorMs - viewport.startMs) / getSpanMs(viewport) : undefined}
+                    focalFraction={hasCursor ? cursorFraction : undefined}
                     onChange={changeViewport}
                 />
             </View>
@@ -82,7 +81,7 @@ export default function ChartView({ columns, initialExcursion }) {
                     <ChartCard
                         chart={chart}
                         chartState={chart === touchedChart ? chartState : deferredChartState}
-                        onCursorChange={setCursorMs}
+                        onCursorChange={setCursorPoint}
                         onViewportChange={changeViewport}
                     />
                     {(chart.statisticKeys ?? chart.keys).map((key) => (
