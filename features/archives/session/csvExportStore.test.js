@@ -41,23 +41,38 @@ test('writes semicolons and decimal commas by default in Turkish', async () => {
     );
 });
 
-test('writes potentials in volts as unguarded numbers', async () => {
-    await setPreference('potentialUnit', 'V');
-    await setPreference('csvFormat', 'semicolon');
+test.each([
+    ['semicolon', ';ON (V);OFF (V);', ';UTC+03:00;-1,350;-0,980;12,45;3,82;2,10\r\n'],
+    ['comma', ',ON (V),OFF (V),', ',UTC+03:00,-1.350,-0.980,12.45,3.82,2.10\r\n'],
+])(
+    'writes potentials in volts as unguarded numbers in the %s format',
+    async (csvFormat, expectedTitles, expectedCells) => {
+        await setPreference('potentialUnit', 'V');
+        await setPreference('csvFormat', csvFormat);
 
-    expect(parseRows(await exportFile())).toMatchObject([{ 'ON (V)': '-1,350', 'OFF (V)': '-0,980' }]);
-});
+        const { text } = await exportFile();
+
+        expect(text).toContain(expectedTitles);
+        expect(text).toContain(expectedCells);
+    },
+);
 
 test('leaves the cell of an unmeasured value empty', async () => {
     expect(parseRows(await exportFile(createColumns([{ offMv: null }])))).toMatchObject([{ 'OFF (mV)': '' }]);
 });
 
-test("uses the UTC offset that applied at the record's time", async () => {
-    const columns = createColumns([{ unixSeconds: Date.parse('2015-01-01T10:00:00Z') / 1000 }]);
+// Europe/Istanbul had daylight saving time until 2016.
+test.each([
+    ['start', '2015-03-29T01:00:00Z', ['2015-03-29 02:30:00 UTC+02:00', '2015-03-29 04:30:00 UTC+03:00']],
+    ['end', '2015-11-08T01:00:00Z', ['2015-11-08 03:30:00 UTC+03:00', '2015-11-08 03:30:00 UTC+02:00']],
+])("writes each record's own UTC offset at the %s of daylight saving time", async (_, changeTime, expectedTimes) => {
+    const columns = createColumns(
+        [-1800, 1800].map((offsetS) => ({ unixSeconds: Date.parse(changeTime) / 1000 + offsetS })),
+    );
 
-    expect(parseRows(await exportFile(columns))).toMatchObject([
-        { Time: '2015-01-01 12:00:00', 'Time zone': 'UTC+02:00' },
-    ]);
+    const rows = parseRows(await exportFile(columns));
+
+    expect(rows.map((row) => `${row.Time} ${row['Time zone']}`)).toEqual(expectedTimes);
 });
 
 test("keeps the device's indexes for filtered records", async () => {

@@ -1,4 +1,4 @@
-import { endOfDay } from 'date-fns/endOfDay';
+import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
@@ -12,7 +12,11 @@ import { allocateRecordColumns } from '../recordColumns';
 
 /** @returns {TimeRange} The whole local days from `firstDate` to `lastDate`. */
 export function getDayRange(firstDate, lastDate) {
-    return { startMs: startOfDay(firstDate).getTime(), endMs: endOfDay(lastDate).getTime() };
+    // `endOfDay` would omit the repeated hour of a time zone whose daylight saving time ends at midnight.
+    return {
+        startMs: startOfDay(firstDate).getTime(),
+        endMs: startOfDay(addDays(startOfDay(lastDate), 1)).getTime() - 1,
+    };
 }
 
 /** @returns {TimeRange} The `dayCount` local days that end with the day of `nowMs`. */

@@ -13,6 +13,18 @@ test('includes the first and last second of a local day, and no second beyond', 
     expect([...filterRecords(columns, FIRST_DAY).archiveIndexes]).toEqual([101, 102]);
 });
 
+test.each([
+    ['2015-11-08', '04:00'],
+    ['1964-09-30', 'midnight'],
+])('covers all 25 hours of %s, when daylight saving time ended at %s', (day) => {
+    const date = new Date(`${day}T12:00:00Z`);
+
+    expect(getDayRange(date, date)).toEqual({
+        startMs: Date.parse(`${day}T00:00:00+03:00`),
+        endMs: Date.parse(`${day}T23:59:59.999+02:00`),
+    });
+});
+
 test('keeps the matching records on both sides of a clock jump', () => {
     const columns = createColumns([{ offMv: -901 }, { minute: -5000, offMv: -902 }, { offMv: -903 }]);
 
