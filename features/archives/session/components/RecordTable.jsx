@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { millisecondsInDay } from 'date-fns/constants';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -19,7 +20,7 @@ import { getTableLayout } from '../tableLayout';
 const BATCH_ROW_COUNT = 1000;
 
 // Within this span of today, a day and a month identify a date.
-const MAX_SPAN_WITHOUT_YEAR_MS = 360 * 86_400_000;
+const MAX_SPAN_WITHOUT_YEAR_MS = 360 * millisecondsInDay;
 
 /** Sizes the columns for the whole session, so that they do not move when the filter changes. */
 function useTableLayout({ fromTs, toTs }, allColumns) {
@@ -44,7 +45,9 @@ function useTableLayout({ fromTs, toTs }, allColumns) {
 
 function RecordList({ columns, range, sort, layout }) {
     const { contentBottom } = useTabBarInsets();
-    const [rowLimit, setRowLimit] = useState(BATCH_ROW_COUNT);
+    const [lastBatch, setLastBatch] = useState(null);
+    // Another range or order starts again with one batch.
+    const rowLimit = lastBatch?.sort === sort && lastBatch.range === range ? lastBatch.rowLimit : BATCH_ROW_COUNT;
     const sortedRows = useMemo(() => sortRows(columns, sort), [columns, sort]);
     const rows = useMemo(() => Array.from(sortedRows.subarray(0, rowLimit)), [sortedRows, rowLimit]);
     const listRef = useRef(null);
@@ -58,7 +61,7 @@ function RecordList({ columns, range, sort, layout }) {
             ref={listRef}
             data={rows}
             renderItem={({ item }) => <RecordRow columns={columns} row={item} layout={layout} />}
-            onEndReached={() => setRowLimit(rows.length + BATCH_ROW_COUNT)}
+            onEndReached={() => setLastBatch({ range, sort, rowLimit: rows.length + BATCH_ROW_COUNT })}
             onEndReachedThreshold={20}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingBottom: contentBottom }}
