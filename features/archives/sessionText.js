@@ -25,3 +25,8 @@ function isRecent(timeMs, referenceMs) {
 export function getCountValues(count, { formatCount }) {
     return { count, countText: formatCount(count) };
 }
+
+/** Formats a percentage of records with one decimal, unless it is whole. */
+export function formatShare(percent, { formatPercent }) {
+    return formatPercent(percent, Number.isInteger(percent) ? 0 : 1);
+}

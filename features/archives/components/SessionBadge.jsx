@@ -10,13 +10,14 @@ import { STATUS_APPEARANCE } from '../../protection/statusAppearance';
 import { isSessionComplete } from '../archiveSession';
 import { useDownloadStore } from '../downloadStore';
 import { countRecordsByStatus } from '../offHistogram';
+import { formatShare } from '../sessionText';
 
 const STATUSES_WORST_FIRST = ['underProtected', 'overProtected', 'protected'];
 
 /** The protected share of a complete session, in the colour of its worst record; otherwise why it has none. */
 export default function SessionBadge({ session }) {
     const { t } = useTranslation();
-    const { formatPercent } = useFormatters();
+    const formatters = useFormatters();
     const criteria = useCriteria();
     const isDownloading = useDownloadStore((state) => state.progress?.sessionId === session.id);
 
@@ -32,6 +33,6 @@ export default function SessionBadge({ session }) {
         return <Badge {...STATUS_APPEARANCE.notMeasured} label={t('protection.status.notMeasured')} />;
     }
     const worstStatus = STATUSES_WORST_FIRST.find((status) => recordCounts[status] > 0);
-    const percent = formatPercent(protectedPercent, Number.isInteger(protectedPercent) ? 0 : 1);
+    const percent = formatShare(protectedPercent, formatters);
     return <Badge {...STATUS_APPEARANCE[worstStatus]} label={t('archives.card.protectedShare', { percent })} />;
 }

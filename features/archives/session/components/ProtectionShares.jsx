@@ -7,10 +7,8 @@ import ThemedText from '../../../../components/ThemedText';
 import { RADIUS, SPACING } from '../../../../constants/layout';
 import { useTheme } from '../../../../hooks/useTheme';
 import { useFormatters } from '../../../preferences/useFormatters';
-import { getCountValues } from '../../sessionText';
 import { STATUS_APPEARANCE } from '../../../protection/statusAppearance';
-
-const formatShare = (percent, { formatPercent }) => formatPercent(percent, Number.isInteger(percent) ? 0 : 1);
+import { formatShare, getCountValues } from '../../sessionText';
 
 function ShareRow({ status, recordCount, percent }) {
     const { t } = useTranslation();
