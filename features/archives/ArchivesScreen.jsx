@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
-import { useRouter } from 'expo-router';
+import { useFocusEffect, useRouter } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
+import Check from 'lucide-react-native/icons/check';
+import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +13,7 @@ import DeleteSessionSheet from './components/DeleteSessionSheet';
 import DownloadCard from './components/DownloadCard';
 import SessionListItem from './components/SessionListItem';
 import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
 import ScreenHeader from '../../components/ScreenHeader';
 import { SPACING } from '../../constants/layout';
 import { useContentStyle } from '../../hooks/useContentStyle';
@@ -21,6 +24,27 @@ import TabScreen from '../connection/components/TabScreen';
 // Anchoring the scroll position to the first row would push the download card out of view when a session is added.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
+function ArchivesHeader({ sessionCount, isDeleteMode, onDeleteModeChange }) {
+    const { t } = useTranslation();
+
+    return (
+        <ScreenHeader
+            overline={isDeleteMode ? t('archives.delete.choose') : t('archives.sessionCount', { count: sessionCount })}
+            overlineTone={isDeleteMode ? 'danger' : undefined}
+            title={t('common.tabs.archives')}
+            action={
+                sessionCount > 0 && (
+                    <IconButton
+                        icon={isDeleteMode ? Check : Trash}
+                        label={isDeleteMode ? t('archives.delete.finish') : t('archives.delete.choose')}
+                        onPress={() => onDeleteModeChange(!isDeleteMode)}
+                    />
+                )
+            }
+        />
+    );
+}
+
 export default function ArchivesScreen() {
     const { t } = useTranslation();
     const router = useRouter();
@@ -29,6 +53,11 @@ export default function ArchivesScreen() {
     const sessions = useArchivesStore((state) => state.sessions);
     // The session stays set while its sheet closes.
     const [deletion, setDeletion] = useState(null);
+    const [isDeleteMode, setIsDeleteMode] = useState(false);
+    if (isDeleteMode && sessions.length === 0) {
+        setIsDeleteMode(false);
+    }
+    useFocusEffect(useCallback(() => () => setIsDeleteMode(false), []));
 
     const openSession = useCallback((sessionId) => router.navigate(`/archives/${sessionId}`), [router]);
     const requestDeletion = useCallback((session) => {
@@ -42,6 +71,7 @@ export default function ArchivesScreen() {
                 session={session}
                 isFirstOfDay={index === 0 || !isSameDay(session.downloadedAt, sessions[index - 1].downloadedAt)}
                 nowMs={nowMs}
+                isDeleteMode={isDeleteMode}
                 onOpen={openSession}
                 onDelete={requestDeletion}
             />
@@ -51,9 +81,10 @@ export default function ArchivesScreen() {
     return (
         <TabScreen
             header={
-                <ScreenHeader
-                    overline={t('archives.sessionCount', { count: sessions.length })}
-                    title={t('common.tabs.archives')}
+                <ArchivesHeader
+                    sessionCount={sessions.length}
+                    isDeleteMode={isDeleteMode}
+                    onDeleteModeChange={setIsDeleteMode}
                 />
             }
         >

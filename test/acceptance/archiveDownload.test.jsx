@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createArchiveRepository } from '../../features/archives/archiveRepository';
 import { createKeyValueStorage } from '../../services/storage/keyValueStorage';
@@ -25,11 +25,6 @@ async function openArchives(samplesOrCount) {
 async function downloadArchive() {
     await pressButton('Download');
     await advanceTimeMs(5000);
-}
-
-async function openDeleteSheet() {
-    fireEvent(screen.getByRole('button', { name: /Gebze KM 42/ }), 'longPress');
-    await advanceTimeMs(300);
 }
 
 test('acceptance check 5: a download resumes after link loss at record 100 and stores 250 unique records', async () => {
@@ -131,13 +126,25 @@ test('the result opens the downloaded session', async () => {
 test('a session is deleted only after confirmation', async () => {
     await openArchives(20);
     await downloadArchive();
-    await openDeleteSheet();
+    await pressButton('Choose an archive to delete');
+    await pressButton(/Gebze KM 42/);
     await pressButton('Cancel');
     await advanceTimeMs(300);
-    expect(screen.getByText('1 archive on this phone')).toBeOnTheScreen();
+    expect(screen.queryByText('No archive downloaded yet')).toBeNull();
 
-    await openDeleteSheet();
+    await pressButton(/Gebze KM 42/);
     await pressButton('Delete');
 
     expect(screen.getByText('No archive downloaded yet')).toBeOnTheScreen();
+});
+
+test('leaving the tab ends the delete mode', async () => {
+    await openArchives(20);
+    await downloadArchive();
+    await pressButton('Choose an archive to delete');
+
+    await openTab('Home');
+    await openTab('Archives');
+
+    expect(screen.getByText('1 archive on this phone')).toBeOnTheScreen();
 });

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { expect, test } from './fixtures';
 import { COMMAND, STATUS } from '../../services/protocol/commands';
 import { HEALTHY_SERIAL } from '../e2e/support/appDriver';
@@ -5,7 +7,6 @@ import { openDeviceSection } from '../e2e/support/deviceTab';
 
 const UNDER_PROTECTED_SERIAL = 'CP-230377';
 const LARGE_ARCHIVE_SERIAL = 'CP-231208';
-const DAY_MS = 86_400_000;
 
 async function openConnectedArchives(app, serial) {
     await app.connectDevice(serial);
@@ -66,7 +67,7 @@ test('a busy device', async ({ app, captureState }) => {
 });
 
 test('list, progress and deletion', async ({ app, page, captureState }) => {
-    await page.clock.setSystemTime(Date.now() - DAY_MS);
+    await page.clock.setSystemTime(Date.now() - millisecondsInDay);
     await app.signIn();
     await openConnectedArchives(app, UNDER_PROTECTED_SERIAL);
     await app.callDevice(UNDER_PROTECTED_SERIAL, 'replaceArchive', 5760);
@@ -99,6 +100,8 @@ test('list, progress and deletion', async ({ app, page, captureState }) => {
     await page.reload();
     await app.openTab('archives');
     await captureState('archives-offline', { includeTablet: true });
-    await openDeleteSheet(page, 'Gebze KM 42');
+    await app.pressButton(app.t('archives.delete.choose'));
+    await captureState('archives-delete-mode');
+    await page.getByRole('button', { name: 'Gebze KM 42' }).click();
     await captureState('archives-delete');
 });

@@ -11,8 +11,8 @@ import { useFormatters } from '../../preferences/useFormatters';
 import { getSessionTitle, isSessionComplete } from '../archiveSession';
 import { formatDateRange, getCountValues } from '../sessionText';
 
-/** Renders from the session alone, without its records. `cardProps`, such as `onPress`, go to the `Card`. */
-export default function SessionCard({ session, ...cardProps }) {
+/** Renders without the session's records. `accessory` replaces the sparkline; `cardProps` go to the `Card`. */
+export default function SessionCard({ session, accessory, ...cardProps }) {
     const { t } = useTranslation();
     const formatters = useFormatters();
     const isCompact = useIsCompactLayout();
@@ -28,7 +28,7 @@ export default function SessionCard({ session, ...cardProps }) {
                 <ThemedText variant="rowTitle" style={styles.title}>
                     {getSessionTitle(session)}
                 </ThemedText>
-                <SessionSparkline sparkline={session.sparkline} width={isCompact ? 64 : 96} />
+                {accessory ?? <SessionSparkline sparkline={session.sparkline} width={isCompact ? 64 : 96} />}
             </View>
             <ThemedText variant="caption" tone="textSecondary">
                 {`${session.deviceSerial} · ${formatDateRange(session, formatters)}`}

@@ -1,13 +1,15 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import SessionCard from './SessionCard';
 import SectionHeader from '../../../components/SectionHeader';
+import ThemedIcon from '../../../components/ThemedIcon';
 import { SPACING } from '../../../constants/layout';
 import { useFormatters } from '../../preferences/useFormatters';
 
-function SessionListItem({ session, isFirstOfDay, nowMs, onOpen, onDelete }) {
+function SessionListItem({ session, isFirstOfDay, nowMs, isDeleteMode, onOpen, onDelete }) {
     const { t } = useTranslation();
     const { formatRelativeDay, language } = useFormatters();
 
@@ -18,7 +20,9 @@ function SessionListItem({ session, isFirstOfDay, nowMs, onOpen, onDelete }) {
             )}
             <SessionCard
                 session={session}
-                onPress={() => onOpen(session.id)}
+                accessory={isDeleteMode ? <ThemedIcon icon={Trash} tone="danger" /> : null}
+                accessibilityHint={isDeleteMode ? t('archives.delete.action') : undefined}
+                onPress={() => (isDeleteMode ? onDelete(session) : onOpen(session.id))}
                 onLongPress={() => onDelete(session)}
                 accessibilityActions={[{ name: 'delete', label: t('archives.delete.action') }]}
                 onAccessibilityAction={() => onDelete(session)}
