@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import ValueTile from '../../../../components/ValueTile';
+import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { useFormatters } from '../../../preferences/useFormatters';
 import { getProtectionStatus } from '../../../protection/assessment';
 import { useCriteria } from '../../../protection/criteriaStore';
@@ -14,11 +15,17 @@ function StatisticTiles({ quantityKey, statistics }) {
     const { t } = useTranslation();
     const formatters = useFormatters();
     const criteria = useCriteria();
+    const isCompact = useIsCompactLayout();
 
     function getLabel(name) {
-        return isPotential(quantityKey)
-            ? t(`archiveSession.seriesStatistics.${name}`, { series: t(`archiveSession.columns.${quantityKey}`) })
-            : t(`archiveSession.statistics.${name}`);
+        if (!isPotential(quantityKey)) {
+            return t(`archiveSession.statistics.${name}`);
+        }
+        const label = t(`archiveSession.seriesStatistics.${name}`, {
+            series: t(`archiveSession.columns.${quantityKey}`),
+        });
+        // A compact tile fits only some of these labels on one line, so all of them break after the series.
+        return isCompact ? label.replace(' ', '\n') : label;
     }
 
     function getTone(value) {
