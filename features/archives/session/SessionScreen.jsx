@@ -2,9 +2,10 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import ArchiveX from 'lucide-react-native/icons/archive-x';
 import { useTranslation } from 'react-i18next';
 
-import SessionViews from './components/SessionViews';
-import SessionHeader from './components/SessionHeader';
+import { AllColumnsContext } from './columnContexts';
 import DeleteSessionButton from './components/DeleteSessionButton';
+import SessionHeader from './components/SessionHeader';
+import SessionViews from './components/SessionViews';
 import { useSessionRecords } from './useSessionRecords';
 import Button from '../../../components/Button';
 import DetailHeader from '../../../components/DetailHeader';
@@ -38,7 +39,11 @@ function StoredSession({ session }) {
     const { columns, error, retryLoad } = useSessionRecords(session);
 
     if (columns) {
-        return <SessionViews session={session} allColumns={columns} />;
+        return (
+            <AllColumnsContext value={columns}>
+                <SessionViews session={session} />
+            </AllColumnsContext>
+        );
     }
     return (
         <TabScreen header={<SessionHeader session={session} totalCount={session.recordCount} />}>

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { memo, useMemo } from 'react';
+import { memo, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { FONT_FAMILY } from '../../../../constants/typography';
 import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { useFormatters } from '../../../preferences/useFormatters';
 import PotentialChart from '../../../protection/components/PotentialChart';
+import { FilteredColumnsContext } from '../columnContexts';
 import { downsampleRecords, findNearestPoint } from '../downsampleRecords';
 import { formatQuantityWithUnit } from '../quantities';
 import { getSpanMs } from '../viewport';
@@ -78,8 +79,9 @@ function ChartReadout({ title, keys, point }) {
 
 /** The chart of the quantities `keys`, under their values at `readoutPoint`. Without `series` they are the potentials. */
 function ChartCard({ chart, chartState, onCursorChange, onViewportChange }) {
-    const { columns, viewport, statistics, readoutPoint, hasCursor } = chartState;
+    const { viewport, statistics, readoutPoint, hasCursor } = chartState;
     const { keys, series, minValueSpan } = chart;
+    const columns = useContext(FilteredColumnsContext);
     const { t } = useTranslation();
     const formatters = useFormatters();
     const isCompact = useIsCompactLayout();

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useContext, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import ChartCard from './ChartCard';
@@ -8,6 +8,7 @@ import { SPACING } from '../../../../constants/layout';
 import { useContentStyle } from '../../../../hooks/useContentStyle';
 import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { createStylesHook } from '../../../../hooks/useTheme';
+import { FilteredColumnsContext } from '../columnContexts';
 import { createChartPoint } from '../downsampleRecords';
 import { calculateStatistics } from '../statistics';
 import { findRowRange, getTimeline } from '../timeline';
@@ -27,7 +28,8 @@ function findNewestVisiblePoint(timeline, viewport) {
 }
 
 /** Four charts with one viewport and one cursor. They open on `initialExcursion` when it is given. */
-export default function ChartView({ columns, initialExcursion }) {
+export default function ChartView({ initialExcursion }) {
+    const columns = useContext(FilteredColumnsContext);
     const styles = useStyles();
     const contentStyle = useContentStyle();
     const isCompact = useIsCompactLayout();
@@ -49,8 +51,8 @@ export default function ChartView({ columns, initialExcursion }) {
     const hasCursor = cursorFraction >= 0 && cursorFraction <= 1;
     const chartState = useMemo(() => {
         const readoutPoint = hasCursor ? cursorPoint : findNewestVisiblePoint(timeline, viewport);
-        return { columns, viewport, statistics, hasCursor, readoutPoint };
-    }, [columns, timeline, viewport, statistics, hasCursor, cursorPoint]);
+        return { viewport, statistics, hasCursor, readoutPoint };
+    }, [timeline, viewport, statistics, hasCursor, cursorPoint]);
 
     // The touched chart follows a gesture at once. React renders the others when it has time.
     const [touchedChart, setTouchedChart] = useState(CHARTS[0]);

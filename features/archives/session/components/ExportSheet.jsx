@@ -1,5 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../../components/Button';
@@ -13,11 +13,13 @@ import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { usePreferencesStore } from '../../../preferences/preferencesStore';
 import { useFormatters } from '../../../preferences/useFormatters';
 import { getCountValues } from '../../sessionText';
+import { FilteredColumnsContext } from '../columnContexts';
 import { selectCsvFormat } from '../csv';
 import { useCsvExportStore } from '../csvExportStore';
 import { getTimeRange } from '../timeline';
 
-function ExportScope({ columns }) {
+function ExportScope() {
+    const columns = useContext(FilteredColumnsContext);
     const { t } = useTranslation();
     const formatters = useFormatters();
     const { formatDate } = formatters;
@@ -73,7 +75,8 @@ function ExportProgress({ status }) {
  * iOS cannot present the share sheet while a modal is being dismissed, so this sheet stays open under the share sheet
  * and closes after it.
  */
-export default function ExportSheet({ session, columns, isOpen, onClose }) {
+export default function ExportSheet({ session, isOpen, onClose }) {
+    const columns = useContext(FilteredColumnsContext);
     const { t } = useTranslation();
     const status = useCsvExportStore((state) => state.status);
     const error = useCsvExportStore((state) => state.error);
@@ -117,7 +120,7 @@ export default function ExportSheet({ session, columns, isOpen, onClose }) {
                 </ButtonRow>
             }
         >
-            <ExportScope columns={columns} />
+            <ExportScope />
             {status === 'idle' ? <FormatPicker /> : <ExportProgress status={status} />}
             {error && <ErrorNotice error={error} />}
         </Sheet>

@@ -1,5 +1,4 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +10,6 @@ import { useFormatters } from '../../../preferences/useFormatters';
 import { getProtectionStatus } from '../../../protection/assessment';
 import { useCriteria } from '../../../protection/criteriaStore';
 import { STATUS_APPEARANCE } from '../../../protection/statusAppearance';
-import { getRecord } from '../../recordColumns';
 import { formatQuantity, formatQuantityWithUnit, QUANTITY_KEYS } from '../quantities';
 import { isOutsideCriteria } from '../summary';
 import { ALERT_ICON_GAP, ALERT_ICON_SIZE, getColumnStyle } from '../tableLayout';
@@ -38,11 +36,10 @@ function ValueCell({ columnKey, text, alertTone, layout }) {
     );
 }
 
-function RecordRow({ columns, row, layout }) {
+export default function RecordRow({ record, layout }) {
     const { t } = useTranslation();
     const styles = useStyles();
     const formatters = useFormatters();
-    const record = getRecord(columns, row);
     const status = getProtectionStatus(record.offMv, useCriteria());
     const alertTone = isOutsideCriteria(status) ? STATUS_APPEARANCE[status].tone : null;
     const date = new Date(record.unixSeconds * 1000);
@@ -86,8 +83,6 @@ function RecordRow({ columns, row, layout }) {
         </View>
     );
 }
-
-export default memo(RecordRow);
 
 const useStyles = createStylesHook((colors) => ({
     row: {

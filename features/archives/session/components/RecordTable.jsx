@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { millisecondsInDay } from 'date-fns/constants';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import RecordRow from './RecordRow';
@@ -11,6 +11,8 @@ import { useNowMs } from '../../../../hooks/useNowMs';
 import { useTabBarInsets } from '../../../../hooks/useTabBarInsets';
 import { createStylesHook } from '../../../../hooks/useTheme';
 import { useFormatters } from '../../../preferences/useFormatters';
+import { getRecord } from '../../recordColumns';
+import { AllColumnsContext, FilteredColumnsContext } from '../columnContexts';
 import { formatQuantity } from '../quantities';
 import { sortRows } from '../sortRows';
 import { calculateStatistics } from '../statistics';
@@ -23,7 +25,8 @@ const BATCH_ROW_COUNT = 1000;
 const MAX_SPAN_WITHOUT_YEAR_MS = 360 * millisecondsInDay;
 
 /** Sizes the columns for the whole session, so that they do not move when the filter changes. */
-function useTableLayout({ fromTs, toTs }, allColumns) {
+function useTableLayout({ fromTs, toTs }) {
+    const allColumns = useContext(AllColumnsContext);
     const formatters = useFormatters();
     const { width, fontScale } = useWindowDimensions();
     const nowMs = useNowMs();
@@ -43,13 +46,18 @@ function useTableLayout({ fromTs, toTs }, allColumns) {
     }, [allColumns, formatters, hasYear, width, fontScale]);
 }
 
-function RecordList({ columns, range, sort, layout }) {
+function RecordList({ range, sort, layout }) {
+    const columns = useContext(FilteredColumnsContext);
     const { contentBottom } = useTabBarInsets();
     const [lastBatch, setLastBatch] = useState(null);
     // Another range or order starts again with one batch.
     const rowLimit = lastBatch?.sort === sort && lastBatch.range === range ? lastBatch.rowLimit : BATCH_ROW_COUNT;
     const sortedRows = useMemo(() => sortRows(columns, sort), [columns, sort]);
     const rows = useMemo(() => Array.from(sortedRows.subarray(0, rowLimit)), [sortedRows, rowLimit]);
+    const renderRow = useCallback(
+        ({ item: row }) => <RecordRow record={getRecord(columns, row)} layout={layout} />,
+        [columns, layout],
+    );
     const listRef = useRef(null);
 
     useEffect(() => {
@@ -60,7 +68,7 @@ function RecordList({ columns, range, sort, layout }) {
         <FlashList
             ref={listRef}
             data={rows}
-            renderItem={({ item }) => <RecordRow columns={columns} row={item} layout={layout} />}
+            renderItem={renderRow}
             onEndReached={() => setLastBatch({ range, sort, rowLimit: rows.length + BATCH_ROW_COUNT })}
             onEndReachedThreshold={20}
             maintainVisibleContentPosition={{ disabled: true }}
@@ -69,16 +77,16 @@ function RecordList({ columns, range, sort, layout }) {
     );
 }
 
-/** `columns` are the records of `allColumns` within `range`. */
-export default function RecordTable({ session, allColumns, columns, range, sort, onSortChange }) {
+/** Shows the filtered records, from the first row whenever the filter's `range` or the `sort` changes. */
+export default function RecordTable({ session, range, sort, onSortChange }) {
     const styles = useStyles();
-    const layout = useTableLayout(session, allColumns);
+    const layout = useTableLayout(session);
 
     return (
         <ScrollView horizontal bounces={false} persistentScrollbar style={styles.table}>
             <View style={{ width: layout.width }}>
                 <TableHeader layout={layout} sort={sort} onSortChange={onSortChange} />
-                <RecordList columns={columns} range={range} sort={sort} layout={layout} />
+                <RecordList range={range} sort={sort} layout={layout} />
             </View>
         </ScrollView>
     );

@@ -1,5 +1,5 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useMemo, useState } from 'react';
+import { useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ChartView from './ChartView';
@@ -14,6 +14,7 @@ import ScrollContent from '../../../../components/ScrollContent';
 import SegmentedControl from '../../../../components/SegmentedControl';
 import TabScreen from '../../../connection/components/TabScreen';
 import { useFormatters } from '../../../preferences/useFormatters';
+import { AllColumnsContext, FilteredColumnsContext } from '../columnContexts';
 import { filterRecords } from '../filterRecords';
 
 const VIEW_NAMES = ['table', 'chart', 'summary'];
@@ -21,8 +22,9 @@ const NO_FILTER = { type: 'all', range: null };
 const NEWEST_FIRST = { key: 'unixSeconds', direction: 'descending' };
 
 /** The screen of a loaded session: one date filter over its table, charts, summary and export. */
-export default function SessionViews({ session, allColumns }) {
+export default function SessionViews({ session }) {
     const { t } = useTranslation();
+    const allColumns = useContext(AllColumnsContext);
     const { formatDate } = useFormatters();
     const [view, setView] = useState({ name: 'table', excursion: null });
     const [filter, setFilter] = useState(NO_FILTER);
@@ -61,41 +63,38 @@ export default function SessionViews({ session, allColumns }) {
                 </>
             }
         >
-            {visibleViewName === 'table' && (
-                <RecordTable {...{ session, allColumns, columns, range, sort }} onSortChange={setSort} />
-            )}
-            {visibleViewName === 'chart' && (
-                <ChartView key={rangeKey} columns={columns} initialExcursion={view.excursion} />
-            )}
-            {visibleViewName === 'summary' && (
-                <SummaryView
-                    key={rangeKey}
-                    session={session}
-                    columns={columns}
-                    onExcursionPress={(excursion) => setView({ name: 'chart', excursion })}
-                />
-            )}
-            {visibleViewName === 'empty' ? (
-                <ScrollContent>
-                    <EmptyState
-                        icon={CalendarX}
-                        title={t('archiveSession.filter.empty')}
-                        message={t('archiveSession.filter.archiveRange', {
-                            from: formatDate(session.fromTs),
-                            to: formatDate(session.toTs),
-                        })}
-                    >
-                        <Button label={t('archiveSession.filter.showAll')} onPress={() => changeFilter(NO_FILTER)} />
-                    </EmptyState>
-                </ScrollContent>
-            ) : (
-                <ExportSheet
-                    session={session}
-                    columns={columns}
-                    isOpen={isExportOpen}
-                    onClose={() => setIsExportOpen(false)}
-                />
-            )}
+            <FilteredColumnsContext value={columns}>
+                {visibleViewName === 'table' && (
+                    <RecordTable session={session} range={range} sort={sort} onSortChange={setSort} />
+                )}
+                {visibleViewName === 'chart' && <ChartView key={rangeKey} initialExcursion={view.excursion} />}
+                {visibleViewName === 'summary' && (
+                    <SummaryView
+                        key={rangeKey}
+                        session={session}
+                        onExcursionPress={(excursion) => setView({ name: 'chart', excursion })}
+                    />
+                )}
+                {visibleViewName === 'empty' ? (
+                    <ScrollContent>
+                        <EmptyState
+                            icon={CalendarX}
+                            title={t('archiveSession.filter.empty')}
+                            message={t('archiveSession.filter.archiveRange', {
+                                from: formatDate(session.fromTs),
+                                to: formatDate(session.toTs),
+                            })}
+                        >
+                            <Button
+                                label={t('archiveSession.filter.showAll')}
+                                onPress={() => changeFilter(NO_FILTER)}
+                            />
+                        </EmptyState>
+                    </ScrollContent>
+                ) : (
+                    <ExportSheet session={session} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
+                )}
+            </FilteredColumnsContext>
         </TabScreen>
     );
 }

@@ -1,6 +1,6 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import DeleteSessionButton from './DeleteSessionButton';
@@ -14,11 +14,13 @@ import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { useFormatters } from '../../../preferences/useFormatters';
 import { useCriteria } from '../../../protection/criteriaStore';
 import { STATUS_APPEARANCE } from '../../../protection/statusAppearance';
+import { FilteredColumnsContext } from '../columnContexts';
 import { summarizeRecords } from '../summary';
 
 const DISCONTINUITY_ICONS = { gap: CalendarOff, clockJump: ClockAlert };
 
-export default function SummaryView({ session, columns, onExcursionPress }) {
+export default function SummaryView({ session, onExcursionPress }) {
+    const columns = useContext(FilteredColumnsContext);
     const { t } = useTranslation();
     const { formatDateTime, formatDuration, formatPotentialWithUnit } = useFormatters();
     const isCompact = useIsCompactLayout();
