@@ -44,18 +44,21 @@ export function listTitledReadings({ firstReading, assessedReading, lastReading 
     ].filter(Boolean);
 }
 
-/** Returns `{ key, label, unit, texts }` for each quantity. `texts` has one value for each of `titledReadings`. */
+/** Returns `{ key, label, shortLabel, unit, texts }` for each quantity, with one text for each of `titledReadings`. */
 export function describeReadings(titledReadings, criteria, { t, formatters }) {
     const describeQuantity = (key, unit, formatReading, label = t(`protection.quantities.${key}`)) => ({
         key,
         label,
+        shortLabel: label,
         unit,
         texts: titledReadings.map(({ reading }) => formatReading(reading)),
     });
-    const describeSampled = (key) =>
-        describeQuantity(key, getQuantityUnit(key, formatters), (reading) =>
+    const describeSampled = (key) => ({
+        ...describeQuantity(key, getQuantityUnit(key, formatters), (reading) =>
             formatQuantity(key, reading[key], formatters),
-        );
+        ),
+        shortLabel: t(`archiveSession.columns.${key}`),
+    });
     const formatIrDrop = (reading) => formatters.formatPotential(assessReading(reading, criteria).irDropMv);
 
     return [

@@ -76,14 +76,10 @@ test('a note and a report, with their failures', async ({ app, page, captureStat
     await captureState('visits-note-limit');
 
     await page.evaluate(() => {
-        const throwError = () => {
-            throw new Error('disk is full');
+        URL.createObjectURL = () => {
+            throw new Error('printing failed');
         };
-        Storage.prototype.setItem = throwError;
-        URL.createObjectURL = throwError;
     });
-    await noteField.fill('AC 18 V.');
-    await captureState('visits-note-unsaved');
     await page.clock.pauseAt(Date.now() + 5000);
     await app.getControl('button', t('report.shareVisit')).dispatchEvent('click');
     await expect(app.getText(t('report.preparing'))).toBeVisible();
@@ -92,6 +88,14 @@ test('a note and a report, with their failures', async ({ app, page, captureStat
     await expect(app.getText(t('errors.unexpected.title'))).toBeVisible();
     await page.waitForTimeout(MOTION_DURATION_MS);
     await captureState('visits-report-failed');
+
+    await page.evaluate(() => {
+        Storage.prototype.setItem = () => {
+            throw new Error('disk is full');
+        };
+    });
+    await noteField.fill('AC 18 V.');
+    await captureState('visits-note-unsaved');
 });
 
 test('a visit that ends without an OFF potential and in alarm', async ({ app, page, captureState }) => {
@@ -105,8 +109,7 @@ test('a visit that ends without an OFF potential and in alarm', async ({ app, pa
     await app.openTab('home');
     await pressRow(page, t('visits.note.add'));
     await captureState('visits-visit-findings');
-    await app.getText(t('visits.visit.details')).scrollIntoViewIfNeeded();
-    await app.getText(t('visits.lastOff')).scrollIntoViewIfNeeded();
+    await app.getText(t('visits.visit.readings')).evaluate((element) => element.scrollIntoView());
     await captureState('visits-visit-three-readings');
 });
 

@@ -14,7 +14,7 @@ export default function ReadingsTable({ visit }) {
 
     return (
         <ListGroup>
-            <View accessible style={styles.row}>
+            <View accessible style={[styles.row, styles.headerRow]}>
                 <View style={styles.label} />
                 {columns.map(({ title, reading }) => (
                     <View key={title} style={styles.value}>
@@ -27,32 +27,36 @@ export default function ReadingsTable({ visit }) {
                     </View>
                 ))}
             </View>
-            {describeReadings(columns, visit.criteria, { t, formatters }).map(({ key, label, unit, texts }) => (
-                <View
-                    key={key}
-                    accessible
-                    role="group"
-                    aria-label={[label, ...columns.map(({ title }, index) => `${title} ${texts[index]} ${unit}`)].join(
-                        ', ',
-                    )}
-                    style={styles.row}
-                >
-                    <ThemedText variant="caption" tone="textSecondary" style={styles.label}>
-                        {`${label}\u00A0(${unit})`}
-                    </ThemedText>
-                    {columns.map(({ title }, index) => (
-                        <ThemedText key={title} variant="number" align="right" style={styles.value}>
-                            {texts[index]}
+            {describeReadings(columns, visit.criteria, { t, formatters }).map(
+                ({ key, label, shortLabel, unit, texts }) => (
+                    <View
+                        key={key}
+                        accessible
+                        role="group"
+                        aria-label={[
+                            label,
+                            ...columns.map(({ title }, index) => `${title} ${texts[index]} ${unit}`),
+                        ].join(', ')}
+                        style={styles.row}
+                    >
+                        <ThemedText variant="caption" tone="textSecondary" style={styles.label}>
+                            {`${shortLabel} (${unit})`}
                         </ThemedText>
-                    ))}
-                </View>
-            ))}
+                        {columns.map(({ title }, index) => (
+                            <ThemedText key={title} variant="number" align="right" style={styles.value}>
+                                {texts[index]}
+                            </ThemedText>
+                        ))}
+                    </View>
+                ),
+            )}
         </ListGroup>
     );
 }
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 9 },
+    headerRow: { alignItems: 'flex-end' },
     label: { flex: 3 },
     value: { flex: 2 },
 });

@@ -24,13 +24,11 @@ function renderReadings(visit, context) {
     const { t, formatters } = context;
     const readings = listTitledReadings(visit, t);
     const quantities = describeReadings(readings, visit.criteria, context);
-    const getShortLabel = ({ key, label }) =>
-        QUANTITY_KEYS.includes(key) ? t(`archiveSession.columns.${key}`) : label;
     return renderTable(
         [
             { title: t('report.reading'), widthPercent: 16 },
             ...quantities.map((quantity) => ({
-                title: html`${getShortLabel(quantity)}<br />${quantity.unit}`,
+                title: html`${quantity.shortLabel}<br />${quantity.unit}`,
                 widthPercent: QUANTITY_KEYS.includes(quantity.key) ? 7 : undefined,
                 isNumeric: true,
             })),
