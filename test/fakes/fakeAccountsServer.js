@@ -27,7 +27,7 @@ export function createFakeAccountsServer() {
 
     function describeSession({ user: { username, displayName, role }, signedInAt }) {
         const expiresAt = new Date(getServerTimeMs() + server.sessionLifetimeMs).toISOString();
-        return { expiresAt, user: { id: `${username}-id`, displayName, role, signedInAt } };
+        return { expiresAt, isExpiryFinal: false, user: { id: `${username}-id`, displayName, role, signedInAt } };
     }
 
     function createSession({ username, password }) {

@@ -14,15 +14,7 @@ const LAYOUT_DELAY_MS = 350;
  * `screenshots/<name>.<language>.<theme>.<screen>.png`. `{ includeTablet: true }` adds the tablet.
  */
 export const test = appTest.extend({
-    async context({ context }, provide) {
-        // With this appearance the app follows the emulated colour scheme.
-        await context.addInitScript(() => {
-            localStorage.setItem('preference/appearance', JSON.stringify({ name: 'appearance', value: 'system' }));
-        });
-        await provide(context);
-    },
-
-    async captureState({ page, context }, provide, { project }) {
+    async captureState({ app, page, context }, provide, { project }) {
         const devtools = await context.newCDPSession(page);
 
         async function emulateScreen({ viewport, insets }) {
@@ -34,9 +26,9 @@ export const test = appTest.extend({
         await provide(async (name, { includeTablet = false } = {}) => {
             for (const screenName of includeTablet ? ['390', '320', 'tablet'] : ['390', '320']) {
                 await emulateScreen(SCREENS[screenName]);
+                await page.waitForTimeout(LAYOUT_DELAY_MS);
                 for (const colorScheme of ['dark', 'light']) {
-                    await page.emulateMedia({ colorScheme });
-                    await page.waitForTimeout(LAYOUT_DELAY_MS);
+                    await app.emulateColorScheme(colorScheme);
                     await page.screenshot({
                         path: `screenshots/${name}.${project.name}.${colorScheme}.${screenName}.png`,
                     });

@@ -5,6 +5,9 @@ import { createI18n } from '../../../locales/createI18n';
 
 export const HEALTHY_SERIAL = 'CP-240117';
 
+// A chart's canvas has its own renderer, which draws a few frames after the screen.
+const REDRAW_FRAME_COUNT = 5;
+
 /** Drives the preview as a user does. `t` gives the texts of the browser's `locale`. */
 export function createAppDriver(page, locale) {
     const { t } = createI18n(locale.slice(0, 2));
@@ -45,6 +48,13 @@ export function createAppDriver(page, locale) {
         async connectDevice(serial) {
             await scanAndTapDevice(serial);
             await expect(page).toHaveURL('/live');
+        },
+
+        async emulateColorScheme(colorScheme) {
+            await page.emulateMedia({ colorScheme });
+            for (let frameIndex = 0; frameIndex < REDRAW_FRAME_COUNT; frameIndex += 1) {
+                await page.evaluate(() => new Promise(requestAnimationFrame));
+            }
         },
 
         /** Calls a control of the simulator, such as `setBluetoothState`, and returns its result. */

@@ -9,6 +9,14 @@ function isScriptWarning(message) {
 
 /** `app` drives the preview, which starts on Sign-in. An uncaught error or a console warning fails the test. */
 export const test = baseTest.extend({
+    async context({ context }, provide) {
+        // With this appearance the app follows the emulated colour scheme.
+        await context.addInitScript(() => {
+            localStorage.setItem('preference/appearance', JSON.stringify({ name: 'appearance', value: 'system' }));
+        });
+        await provide(context);
+    },
+
     async app({ page, locale }, provide) {
         const pageErrors = [];
         page.on('pageerror', (error) => pageErrors.push(error.stack));
