@@ -39,6 +39,8 @@ function createPlatformProject(platform) {
 module.exports = {
     // With a cold cache, a file's first test also waits for Babel to compile the routes and their libraries.
     testTimeout: 240_000,
+    // The default leaves one core idle, which is half of a two-core machine.
+    maxWorkers: '100%',
     projects: [
         {
             ...commonConfig,
