@@ -67,6 +67,7 @@ function RecordList({ range, sort, layout }) {
     return (
         <FlashList
             ref={listRef}
+            tabIndex={0}
             data={rows}
             renderItem={renderRow}
             onEndReached={() => setLastBatch({ range, sort, rowLimit: rows.length + BATCH_ROW_COUNT })}
