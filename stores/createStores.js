@@ -53,7 +53,6 @@ const STORE_FACTORIES = {
     visits: createVisitsStore,
     sites: createSitesStore,
     report: createReportStore,
-    // Last, because it clears the stores before it.
     localData: createLocalDataStore,
 };
 

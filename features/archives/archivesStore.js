@@ -4,6 +4,7 @@ import { createRecordColumns } from './recordColumns';
 import { createStoreHook } from '../../hooks/useStores';
 import { AppError } from '../../utils/errors';
 import { createSelectorStore } from '../../utils/store';
+import { createTaskQueue } from '../../utils/taskQueue';
 
 export const useArchivesStore = createStoreHook('archives');
 
@@ -20,14 +21,7 @@ function sortNewestFirst(sessions) {
 
 export function createArchivesStore({ storage, connection, showError }) {
     const repository = createArchiveRepository(storage);
-    let pendingDeletions = Promise.resolve();
-
-    async function runDeletion(deleteData) {
-        connection.getState().assertNoActiveOperation();
-        const deletion = pendingDeletions.then(deleteData);
-        pendingDeletions = Promise.allSettled([deletion]);
-        await deletion;
-    }
+    const enqueueDeletion = createTaskQueue();
 
     return createSelectorStore((set, get) => {
         const getOtherSessions = (sessionId) => get().sessions.filter(({ id }) => id !== sessionId);
@@ -65,22 +59,23 @@ export function createArchivesStore({ storage, connection, showError }) {
             },
 
             /** Rejects while an operation is active, and when the session stays stored. */
-            deleteSession: (sessionId) =>
-                runDeletion(async () => {
+            async deleteSession(sessionId) {
+                connection.getState().assertNoActiveOperation();
+                await enqueueDeletion(async () => {
                     await repository.deleteSession(sessionId);
                     await repository.deleteOrphanedChunks().catch(showError);
                     set({ sessions: getOtherSessions(sessionId) });
-                }),
+                });
+            },
 
-            clearLocalData: () =>
-                runDeletion(async () => {
-                    await repository.deleteAllSessions();
-                    set({ sessions: [] });
-                    await repository.deleteOrphanedChunks();
-                }),
+            async clearLocalData() {
+                await repository.deleteAllSessions();
+                set({ sessions: [] });
+                await repository.deleteOrphanedChunks();
+            },
 
             /** A download waits for this, so that it never extends a session that is being deleted. */
-            waitForDeletions: () => pendingDeletions,
+            waitForDeletions: () => enqueueDeletion(() => undefined),
         };
     });
 }

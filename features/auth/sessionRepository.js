@@ -1,4 +1,5 @@
 import { AppError } from '../../utils/errors';
+import { createTaskQueue } from '../../utils/taskQueue';
 
 const SESSION_KEY = 'session';
 const REVOCATION_QUEUE_KEY = 'revocationQueue';
@@ -20,13 +21,8 @@ function parseSession(text) {
 
 /** Stores the session, and the tokens of ended sessions until the server has revoked them. */
 export function createSessionRepository({ secureStore, storage }) {
-    let lastTask = Promise.resolve();
-
-    /** Runs tasks in call order, so that a slow write cannot restore a session after its deletion. */
-    function enqueueTask(task) {
-        lastTask = lastTask.then(task, task);
-        return lastTask;
-    }
+    // Without the queue, a slow write could restore a session after its deletion.
+    const enqueueTask = createTaskQueue();
 
     // A token contains no space.
     const readQueue = async () => (await secureStore.getItem(REVOCATION_QUEUE_KEY))?.split(' ') ?? [];

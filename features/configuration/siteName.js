@@ -1,6 +1,5 @@
 import { isPrintableAscii } from '../../services/protocol/bytes';
-
-export const MAX_SITE_NAME_LENGTH = 20;
+import { MAX_SITE_NAME_LENGTH } from '../../services/protocol/configTlv';
 
 /** Transliterates accented letters, and the quotes and dashes that phone keyboards substitute. */
 function convertToAscii(text) {

@@ -23,29 +23,39 @@ export function createOperationSlice(set, get, { keepAwake, crashReporter }) {
             }
         },
 
-        /** Runs `operate({ client, signal })` with the screen kept awake, and settles like it. */
-        async runOperation(name, operate) {
+        /** Runs `task` as the active operation, and settles like it. */
+        async runExclusively(name, task) {
             get().assertNoActiveOperation();
+            controller = new AbortController();
+            set({ activeOperation: name });
+            try {
+                return await task(controller.signal);
+            } finally {
+                controller = null;
+                set({ activeOperation: null });
+            }
+        },
+
+        /** Runs `operate({ client, signal })` as the active operation, with the screen kept awake. */
+        async runOperation(name, operate) {
             const { client } = get();
             if (!client) {
                 throw new AppError('not_connected', `operation ${name} needs a connection`);
             }
-            controller = new AbortController();
-            set({ activeOperation: name });
-            keepAwake.activate(KEEP_AWAKE_TAG);
-            try {
-                return await operate({ client, signal: controller.signal });
-            } catch (error) {
-                // The connection store has already recorded an error that closed the link.
-                if (!isCancellation(error) && get().client) {
-                    crashReporter.recordError(error);
+            return get().runExclusively(name, async (signal) => {
+                keepAwake.activate(KEEP_AWAKE_TAG);
+                try {
+                    return await operate({ client, signal });
+                } catch (error) {
+                    // The connection store has already recorded an error that closed the link.
+                    if (!isCancellation(error) && get().client) {
+                        crashReporter.recordError(error);
+                    }
+                    throw error;
+                } finally {
+                    keepAwake.deactivate(KEEP_AWAKE_TAG);
                 }
-                throw error;
-            } finally {
-                controller = null;
-                keepAwake.deactivate(KEEP_AWAKE_TAG);
-                set({ activeOperation: null });
-            }
+            });
         },
 
         cancelOperation: () => controller?.abort(),

@@ -1,4 +1,5 @@
 import { createCollection } from '../../services/storage/collection';
+import { createTaskQueue } from '../../utils/taskQueue';
 
 /**
  * Stores each batch of visits, normally one day's, under one key, so that launch reads hundreds of values a year and
@@ -7,13 +8,7 @@ import { createCollection } from '../../services/storage/collection';
 export function createVisitRepository(storage) {
     const collection = createCollection(storage, 'visitBatch');
     const unsavedBatches = new Map();
-    let pendingWrites = Promise.resolve();
-
-    function enqueueWrite(write) {
-        const result = pendingWrites.then(write);
-        pendingWrites = Promise.allSettled([result]);
-        return result;
-    }
+    const enqueueWrite = createTaskQueue();
 
     return {
         readVisits: async (onUnreadable) => (await collection.readItems(onUnreadable)).flat(),

@@ -15,7 +15,7 @@ import { ProtocolError } from './protocolError';
  * @property {string} siteName
  */
 
-const MAX_SITE_NAME_LENGTH = 20;
+export const MAX_SITE_NAME_LENGTH = 20;
 
 function createNumberType({ length, isSigned = false, scale = 1 }) {
     const valueCount = 256 ** length;

@@ -6,7 +6,7 @@ import Button from '../../../components/Button';
 import TextField from '../../../components/TextField';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { formatConfigValue } from '../configFields';
-import { MAX_SITE_NAME_LENGTH } from '../siteName';
+import { MAX_SITE_NAME_LENGTH } from '../../../services/protocol/configTlv';
 
 export default function SiteNameField({ savedName, text, error, onChangeText }) {
     const { t } = useTranslation();
