@@ -2,7 +2,7 @@ import { expect, test } from './fixtures';
 import { SEEDED_DEVICES } from '../../dev/simulator/seededDevices';
 import { HEALTHY_SERIAL } from '../e2e/support/appDriver';
 
-const waitForText = (app, key) => expect(app.getText(app.t(key))).toBeVisible();
+const waitForText = (app, key) => expect(app.getText(app.t(key)).first()).toBeVisible();
 
 test.beforeEach(({ app }) => app.signIn());
 
