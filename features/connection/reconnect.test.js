@@ -117,3 +117,16 @@ test('exhausted request retries fail the link without a reconnect cycle', async 
     expect(getConnection()).toMatchObject({ state: 'failed', error: { code: 'link_failed' } });
     expect(attempts).toEqual([]);
 });
+
+test('a device that stops answering 12 pending page requests fails the link after 50 s', async () => {
+    app.live.getState().setPaused(true);
+    await jest.advanceTimersByTimeAsync(1000);
+    app.device.dropNextResponse({ count: Infinity });
+    const { client } = getConnection();
+    const startedAtMs = Date.now();
+
+    const pagePromises = Array.from({ length: 12 }, (_, pageIndex) => client.readArchivePage(pageIndex * 20, 20));
+
+    await expect(advanceUntilSettled(Promise.all(pagePromises))).rejects.toMatchObject({ code: 'link_failed' });
+    expect(Math.round((Date.now() - startedAtMs) / 1000)).toBe(50);
+});
