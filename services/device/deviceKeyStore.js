@@ -1,10 +1,6 @@
 import { decodeHex, encodeHex } from '../protocol/bytes';
 
-// A secure store key allows only letters, digits, `.`, `-` and `_`. Escaping `_` too keeps distinct serials distinct.
-function getItemKey(serial) {
-    const escapeCharacter = (character) => `_${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
-    return `deviceKey.${serial.replace(/[^A-Za-z0-9-]/g, escapeCharacter)}`;
-}
+const getItemKey = (serial) => `deviceKey.${serial}`;
 
 /**
  * Keeps each device's key in the phone's secure store.
