@@ -51,6 +51,9 @@ export const THEMES = {
     },
 };
 
+/** The name of each potential's theme colour. */
+export const SERIES_TONES = { onMv: 'seriesOn', offMv: 'seriesOff' };
+
 export const GRADIENTS = {
     brand: { colors: ['#7B2FBE', '#3981B9', '#44C8CA'], start: { x: 0, y: 0 }, end: { x: 1, y: 1 } },
     primaryButton: { colors: ['#602FBE', '#7B2FBE'], start: { x: 0, y: 0 }, end: { x: 1, y: 0 } },

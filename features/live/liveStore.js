@@ -31,7 +31,7 @@ const INITIAL_STATE = {
     isStale: true,
     /** The age of `reading` at `nowMs`. */
     ageMs: 0,
-    /** @type {{ timeMs: number, onMv?: ?number, offMv?: ?number }[]} A point without values marks a gap. */
+    /** @type {{ timeMs: number, onMv?: ?number, offMv?: ?number, isGap?: boolean }[]} A gap has no values. */
     points: [],
     /** @type {{ alerts: string[], acV: ?number } | null} Only a reading with a new alarm or hazard replaces it. */
     alertEvent: null,
@@ -96,7 +96,7 @@ export function createLiveStore({ connection, lifecycle, crashReporter }) {
     function markStale() {
         const { isStale, points } = store.getState();
         if (!isStale) {
-            const gapPoints = points.slice(-1).map(({ timeMs }) => ({ timeMs: timeMs + 1 }));
+            const gapPoints = points.slice(-1).map(({ timeMs }) => ({ timeMs: timeMs + 1, isGap: true }));
             store.setState({ isStale: true, points: [...points, ...gapPoints] });
         }
     }

@@ -17,7 +17,7 @@ afterEach(() => app.stopStores());
 
 const advanceTimeMs = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 const getLiveState = () => app.live.getState();
-const getGapCount = () => getLiveState().points.filter((point) => !('onMv' in point)).length;
+const getGapCount = () => getLiveState().points.filter((point) => point.isGap).length;
 
 async function countPolls(durationMs) {
     app.device.clearCommandLog();

@@ -66,11 +66,3 @@ export function downsampleRecords(columns, keys, range, bucketCount = DEFAULT_BU
     }
     return points;
 }
-
-/** Returns the record of `points` within `range` that is nearest to `timeMs`, or null when there is none. */
-export function findNearestPoint(points, range, timeMs) {
-    const getDistanceMs = (point) => (point ? Math.abs(point.timeMs - timeMs) : Infinity);
-    return points
-        .filter((point) => !point.isGap && point.timeMs >= range.startMs && point.timeMs <= range.endMs)
-        .reduce((nearest, point) => (getDistanceMs(point) < getDistanceMs(nearest) ? point : nearest), null);
-}

@@ -8,6 +8,7 @@ import Card from '../../../components/Card';
 import ThemedIcon from '../../../components/ThemedIcon';
 import ThemedText from '../../../components/ThemedText';
 import TouchTarget from '../../../components/TouchTarget';
+import { findNearestPoint } from '../../../components/chart/findNearestPoint';
 import { useFormatters } from '../../preferences/useFormatters';
 import PotentialChart from '../../protection/components/PotentialChart';
 import { useLiveLayout } from '../useLiveLayout';
@@ -16,16 +17,6 @@ const QUANTITIES = ['onMv', 'offMv'];
 const MIN_CHART_HEIGHT = 104;
 const TIME_AXIS_HEIGHT = 22;
 const MIN_TIME_SPAN_MS = 10_000;
-
-const isReadingPoint = (point) => 'onMv' in point;
-
-/** Returns the point nearest to `timeMs` that is not a gap, or null. */
-function findNearestPoint(points, timeMs) {
-    const getDistanceMs = (point) => (point ? Math.abs(point.timeMs - timeMs) : Infinity);
-    return points
-        .filter(isReadingPoint)
-        .reduce((nearest, point) => (getDistanceMs(point) < getDistanceMs(nearest) ? point : nearest), null);
-}
 
 function describeChart(points, { formatPotentialWithUnit, t }) {
     const rangeTexts = QUANTITIES.map((key) => {
@@ -51,7 +42,7 @@ export default function LiveChartCard({ points, endMs }) {
     // The time axis grows with the readings, so that a short visit uses the chart's whole width.
     const startMs = Math.min(points[0]?.timeMs ?? endMs, endMs - MIN_TIME_SPAN_MS);
     // A single reading draws no line, so the current one is marked as well.
-    const currentPoint = points.slice(-1).find(isReadingPoint);
+    const currentPoint = points.at(-1)?.isGap ? undefined : points.at(-1);
 
     return (
         <Card testID="live-chart" style={[styles.card, { paddingHorizontal: cardPadding }]}>
@@ -78,7 +69,9 @@ export default function LiveChartCard({ points, endMs }) {
                         formatTime={formatTimeWithSeconds}
                         summary={describeChart(points, { formatPotentialWithUnit, t })}
                         cursorPoint={cursorPoint ?? currentPoint}
-                        onCursorMove={(timeMs) => setSelectedPoint(findNearestPoint(points, timeMs))}
+                        onCursorMove={(timeMs) =>
+                            setSelectedPoint(findNearestPoint(points, { startMs, endMs }, timeMs))
+                        }
                     />
                 </View>
             </View>

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SERIES_TONES } from '../../../constants/theme';
 import { useTheme } from '../../../hooks/useTheme';
-
-const SERIES_TONES = { onMv: 'seriesOn', offMv: 'seriesOff' };
 
 /** The colour of a potential's line in the chart. */
 export default function SeriesDot({ quantity }) {

@@ -1,13 +1,11 @@
 import { useMemo } from 'react';
 
 import TimeSeriesChart from '../../../components/chart/TimeSeriesChart';
+import { SERIES_TONES } from '../../../constants/theme';
 import { useFormatters } from '../../preferences/useFormatters';
 import { useCriteria } from '../criteriaStore';
 
-const SERIES = [
-    { key: 'onMv', tone: 'seriesOn' },
-    { key: 'offMv', tone: 'seriesOff' },
-];
+const SERIES = Object.entries(SERIES_TONES).map(([key, tone]) => ({ key, tone }));
 const MIN_SPAN_MV = 100;
 
 /** A `TimeSeriesChart` of `onMv` and `offMv`, more negative upward, with the criteria as a band. */

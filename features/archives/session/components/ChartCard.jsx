@@ -6,17 +6,17 @@ import { StyleSheet, View } from 'react-native';
 import Card from '../../../../components/Card';
 import ThemedText from '../../../../components/ThemedText';
 import TimeSeriesChart from '../../../../components/chart/TimeSeriesChart';
+import { findNearestPoint } from '../../../../components/chart/findNearestPoint';
 import { SPACING } from '../../../../constants/layout';
+import { SERIES_TONES } from '../../../../constants/theme';
 import { FONT_FAMILY } from '../../../../constants/typography';
 import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
 import { useFormatters } from '../../../preferences/useFormatters';
 import PotentialChart from '../../../protection/components/PotentialChart';
 import { FilteredColumnsContext } from '../columnContexts';
-import { downsampleRecords, findNearestPoint } from '../downsampleRecords';
+import { downsampleRecords } from '../downsampleRecords';
 import { formatQuantityWithUnit } from '../quantities';
 import { getSpanMs } from '../viewport';
-
-const SERIES_TONES = { onMv: 'seriesOn', offMv: 'seriesOff' };
 
 function getTimeAxisProps(viewport, { formatDate, formatDayMonth, formatTime }, isCompact) {
     const spanDays = getSpanMs(viewport) / millisecondsInDay;
