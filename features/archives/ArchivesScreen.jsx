@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useFocusEffect, useRouter } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
@@ -6,23 +5,18 @@ import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useArchivesStore } from './archivesStore';
 import DeleteSessionSheet from './components/DeleteSessionSheet';
 import DownloadCard from './components/DownloadCard';
 import SessionListItem from './components/SessionListItem';
+import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import ScreenHeader from '../../components/ScreenHeader';
-import { SPACING } from '../../constants/layout';
-import { useContentStyle } from '../../hooks/useContentStyle';
 import { useNowMs } from '../../hooks/useNowMs';
 import { playHaptic } from '../../services/platform/haptics';
 import TabScreen from '../connection/components/TabScreen';
-
-// Anchoring the scroll position to the first row would push the download card out of view when a session is added.
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 function ArchivesHeader({ sessionCount, isDeleteMode, onDeleteModeChange }) {
     const { t } = useTranslation();
@@ -49,7 +43,6 @@ export default function ArchivesScreen() {
     const { t } = useTranslation();
     const router = useRouter();
     const nowMs = useNowMs();
-    const contentStyle = useContentStyle();
     const sessions = useArchivesStore((state) => state.sessions);
     // The session stays set while its sheet closes.
     const [deletion, setDeletion] = useState(null);
@@ -65,7 +58,7 @@ export default function ArchivesScreen() {
         setDeletion({ session, isOpen: true });
     }, []);
 
-    function renderSession({ item: session, index }) {
+    function renderSession(session, index) {
         return (
             <SessionListItem
                 session={session}
@@ -88,17 +81,11 @@ export default function ArchivesScreen() {
                 />
             }
         >
-            <FlashList
+            <CardList
                 data={sessions}
                 keyExtractor={(session) => session.id}
-                renderItem={renderSession}
-                maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-                contentContainerStyle={contentStyle}
-                ListHeaderComponent={
-                    <View style={styles.listHeader}>
-                        <DownloadCard nowMs={nowMs} onOpenSession={openSession} />
-                    </View>
-                }
+                renderCard={renderSession}
+                header={<DownloadCard nowMs={nowMs} onOpenSession={openSession} />}
                 ListEmptyComponent={
                     <EmptyState
                         icon={Archive}
@@ -113,7 +100,3 @@ export default function ArchivesScreen() {
         </TabScreen>
     );
 }
-
-const styles = StyleSheet.create({
-    listHeader: { paddingBottom: SPACING.gap },
-});

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import { useMemo, useState } from 'react';
@@ -6,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useChangeLogStore } from './changeLogStore';
 import ChangeBatchCard from './components/ChangeBatchCard';
+import CardList from '../../components/CardList';
 import DetailHeader from '../../components/DetailHeader';
 import EmptyState from '../../components/EmptyState';
 import SegmentedControl from '../../components/SegmentedControl';
-import { useContentStyle } from '../../hooks/useContentStyle';
 import TabScreen from '../connection/components/TabScreen';
 
 function groupByBatch(changes) {
@@ -24,7 +23,6 @@ function groupByBatch(changes) {
 export default function ChangeLogScreen() {
     const { t } = useTranslation();
     const { serial } = useLocalSearchParams();
-    const contentStyle = useContentStyle();
     const changes = useChangeLogStore((state) => state.changes);
     const [scope, setScope] = useState('device');
     const filterSerial = scope === 'device' ? serial : undefined;
@@ -56,13 +54,11 @@ export default function ChangeLogScreen() {
                 )
             }
         >
-            <FlashList
+            <CardList
                 key={filterSerial}
                 data={batches}
                 keyExtractor={([change]) => change.batchId}
-                renderItem={({ item }) => <ChangeBatchCard changes={item} />}
-                maintainVisibleContentPosition={{ disabled: true }}
-                contentContainerStyle={contentStyle}
+                renderCard={(batch) => <ChangeBatchCard changes={batch} />}
                 ListEmptyComponent={
                     <EmptyState
                         icon={History}

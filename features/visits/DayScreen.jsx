@@ -2,13 +2,13 @@ import { parseISO } from 'date-fns/parseISO';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import CardList from './components/CardList';
 import NoContentState from './components/NoContentState';
 import ReportButton from './components/ReportButton';
 import VisitCard from './components/VisitCard';
 import { useUserVisitsByDay } from './useUserVisitsByDay';
 import { getVisitTitle } from './visit';
 import { formatTimeSpan } from './visitText';
+import CardList from '../../components/CardList';
 import DetailHeader from '../../components/DetailHeader';
 import TabScreen from '../connection/components/TabScreen';
 import { useFormatters } from '../preferences/useFormatters';

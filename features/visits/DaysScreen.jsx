@@ -3,10 +3,10 @@ import { useRouter } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 
-import CardList from './components/CardList';
 import NoContentState from './components/NoContentState';
 import { useUserVisitsByDay } from './useUserVisitsByDay';
 import { describeAttentionCount } from './visitText';
+import CardList from '../../components/CardList';
 import DetailHeader from '../../components/DetailHeader';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';

@@ -3,11 +3,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import CardList from './components/CardList';
 import NoContentState from './components/NoContentState';
 import SiteRow from './components/SiteRow';
 import { searchDevices } from './sites';
 import Button from '../../components/Button';
+import CardList from '../../components/CardList';
 import DetailHeader from '../../components/DetailHeader';
 import EmptyState from '../../components/EmptyState';
 import ListGroup from '../../components/ListGroup';

@@ -1,12 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import SessionCard from './SessionCard';
 import SectionHeader from '../../../components/SectionHeader';
 import ThemedIcon from '../../../components/ThemedIcon';
-import { SPACING } from '../../../constants/layout';
 import { useFormatters } from '../../preferences/useFormatters';
 
 function SessionListItem({ session, isFirstOfDay, nowMs, isDeleteMode, onOpen, onDelete }) {
@@ -14,7 +12,7 @@ function SessionListItem({ session, isFirstOfDay, nowMs, isDeleteMode, onOpen, o
     const { formatRelativeDay, language } = useFormatters();
 
     return (
-        <View style={styles.item}>
+        <>
             {isFirstOfDay && (
                 <SectionHeader title={formatRelativeDay(session.downloadedAt, nowMs).toLocaleUpperCase(language)} />
             )}
@@ -27,13 +25,9 @@ function SessionListItem({ session, isFirstOfDay, nowMs, isDeleteMode, onOpen, o
                 accessibilityActions={[{ name: 'delete', label: t('archives.delete.action') }]}
                 onAccessibilityAction={() => onDelete(session)}
             />
-        </View>
+        </>
     );
 }
-
-const styles = StyleSheet.create({
-    item: { gap: SPACING.gap, paddingBottom: SPACING.gap },
-});
 
 // A download replaces one session twice a second; the other rows do not render again.
 export default memo(SessionListItem);

@@ -1,10 +1,8 @@
 import UserRound from 'lucide-react-native/icons/user-round';
-import { StyleSheet, View } from 'react-native';
 
 import ChangeRow from './ChangeRow';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
-import { SPACING } from '../../../constants/layout';
 import { useDeviceHistoryStore } from '../../connection/deviceHistoryStore';
 import { useFormatters } from '../../preferences/useFormatters';
 
@@ -18,22 +16,11 @@ export default function ChangeBatchCard({ changes }) {
     const deviceText = siteName ? `${siteName} · ${deviceSerial}` : deviceSerial;
 
     return (
-        <View style={styles.item}>
-            <ListGroup>
-                <ListRow
-                    accessible
-                    icon={UserRound}
-                    title={userName}
-                    subtitle={`${formatDateTime(at)}\n${deviceText}`}
-                />
-                {changes.map((change) => (
-                    <ChangeRow key={change.field} change={change} showAuthor={false} />
-                ))}
-            </ListGroup>
-        </View>
+        <ListGroup>
+            <ListRow accessible icon={UserRound} title={userName} subtitle={`${formatDateTime(at)}\n${deviceText}`} />
+            {changes.map((change) => (
+                <ChangeRow key={change.field} change={change} showAuthor={false} />
+            ))}
+        </ListGroup>
     );
 }
-
-const styles = StyleSheet.create({
-    item: { paddingBottom: SPACING.gap },
-});

@@ -4,8 +4,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import CardList from './CardList';
 import VisitCard from './VisitCard';
+import CardList from '../../../components/CardList';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import SegmentedControl from '../../../components/SegmentedControl';
