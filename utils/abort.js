@@ -36,6 +36,11 @@ export function waitMs(durationMs, signal) {
     return rejectOnAbort(elapsed, signal).finally(() => clearTimeout(timerId));
 }
 
+/** Lets the UI render and handle touches between two slices of long work. Rejects like `waitMs`. */
+export function yieldToEventLoop(signal) {
+    return waitMs(0, signal);
+}
+
 /** Settles like `promise`, or rejects with the result of `createTimeoutError` after `timeoutMs`. */
 export function rejectOnTimeout(promise, timeoutMs, createTimeoutError) {
     return new Promise((resolve, reject) => {

@@ -3,6 +3,7 @@ import { createStoreHook } from '../../hooks/useStores';
 import { isCancellation } from '../../utils/abort';
 import { getErrorInfo } from '../../utils/errors';
 import { createSelectorStore } from '../../utils/store';
+import { throttleProgress } from '../../utils/throttleProgress';
 import { selectIsChangingDevice } from '../connection/operationSlice';
 
 /**
@@ -12,7 +13,6 @@ import { selectIsChangingDevice } from '../connection/operationSlice';
  * }} DownloadResult
  */
 
-const PROGRESS_INTERVAL_MS = 200;
 const INITIAL_PROGRESS = {
     phase: 'counting',
     readCount: 0,
@@ -26,7 +26,7 @@ export const useDownloadStore = createStoreHook('download');
 
 export function createDownloadStore({ connection, archives, createUuid }) {
     const getDeviceSerial = () => connection.getState().device?.serial;
-    let lastProgressAtMs = 0;
+    const publishProgress = throttleProgress((progress) => store.setState({ progress }));
 
     const store = createSelectorStore((set, get) => ({
         /** @type {?import('./archiveDownload').DownloadProgress} Set only while a download runs. */
@@ -64,14 +64,10 @@ export function createDownloadStore({ connection, archives, createUuid }) {
         }
     }
 
-    /** Throttles the updates within a transfer, because rendering shares its thread with the link. */
     function updateProgress(changes) {
         const { progress } = store.getState();
         const isPageUpdate = progress.phase === 'transferring' && changes.phase === 'transferring';
-        if (!isPageUpdate || Math.abs(Date.now() - lastProgressAtMs) >= PROGRESS_INTERVAL_MS) {
-            lastProgressAtMs = Date.now();
-            store.setState({ progress: { ...progress, ...changes } });
-        }
+        publishProgress({ ...progress, ...changes }, { isImmediate: !isPageUpdate });
     }
 
     // A result is outdated by another device, connection or operation, and by a deletion.

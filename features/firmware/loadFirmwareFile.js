@@ -1,5 +1,5 @@
 import { calculateCrc32, MAX_FIRMWARE_FILE_LENGTH, parseFirmwareFile } from '../../services/protocol/firmwareFile';
-import { waitMs } from '../../utils/abort';
+import { yieldToEventLoop } from '../../utils/abort';
 import { AppError } from '../../utils/errors';
 
 // A few milliseconds of work without a JIT, which leaves the rest of a frame for rendering.
@@ -8,7 +8,7 @@ const CRC_SLICE_LENGTH = 32 * 1024;
 async function calculateImageCrc32(image, signal) {
     let crc = 0;
     for (let offset = 0; offset < image.length; offset += CRC_SLICE_LENGTH) {
-        await waitMs(0, signal);
+        await yieldToEventLoop(signal);
         crc = calculateCrc32(image.subarray(offset, offset + CRC_SLICE_LENGTH), crc);
     }
     return crc;

@@ -1,9 +1,7 @@
 import { runPipeline } from '../../services/device/runPipeline';
 import { FIRMWARE_CHUNK_LENGTH } from '../../services/protocol/commands';
 import { estimateRemainingS } from '../../utils/estimateRemainingS';
-
-// The fastest link acknowledges over 300 chunks a second, and each progress report renders the screen.
-const PROGRESS_INTERVAL_MS = 200;
+import { throttleProgress } from '../../utils/throttleProgress';
 
 /**
  * Sends a file's header and image to the device's inactive slot. The device runs its old firmware until the finish
@@ -14,20 +12,14 @@ const PROGRESS_INTERVAL_MS = 200;
 export async function transferImage(client, { headerBytes, image }, { signal, onProgress }) {
     await client.startFirmware(headerBytes, { signal });
     const startedAtMs = Date.now();
-    let reportedAtMs = startedAtMs;
+    const publishProgress = throttleProgress(onProgress);
 
     function reportProgress(_result, chunkIndex) {
         const bytesSent = Math.min((chunkIndex + 1) * FIRMWARE_CHUNK_LENGTH, image.length);
         const remainingCount = image.length - bytesSent;
-        const nowMs = Date.now();
-        if (remainingCount === 0 || Math.abs(nowMs - reportedAtMs) >= PROGRESS_INTERVAL_MS) {
-            reportedAtMs = nowMs;
-            const elapsedMs = nowMs - startedAtMs;
-            onProgress({
-                bytesSent,
-                remainingS: estimateRemainingS({ completedCount: bytesSent, remainingCount, elapsedMs }),
-            });
-        }
+        const elapsedMs = Date.now() - startedAtMs;
+        const remainingS = estimateRemainingS({ completedCount: bytesSent, remainingCount, elapsedMs });
+        publishProgress({ bytesSent, remainingS }, { isImmediate: remainingCount === 0 });
     }
 
     await runPipeline({

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { waitMs } from '../../utils/abort';
+import { yieldToEventLoop } from '../../utils/abort';
 import { allocatePickedFile, allocateSharedFile, clearFileCache } from './fileCache';
 import { runNativeOperation } from './runNativeOperation';
 
@@ -35,7 +35,7 @@ async function writeChunks(file, chunks) {
     for (const chunk of chunks.filter((text) => text !== '')) {
         file.write(encoder.encode(chunk), { append: true });
         // `write` is synchronous, so let the UI run between chunks.
-        await waitMs(0);
+        await yieldToEventLoop();
     }
 }
 

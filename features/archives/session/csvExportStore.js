@@ -1,6 +1,6 @@
 import { createCsvFormatter, getCsvFileName, selectCsvFormat } from './csv';
 import { createStoreHook } from '../../../hooks/useStores';
-import { isCancellation, waitMs } from '../../../utils/abort';
+import { isCancellation, yieldToEventLoop } from '../../../utils/abort';
 import { getErrorInfo } from '../../../utils/errors';
 import { createSelectorStore } from '../../../utils/store';
 
@@ -21,8 +21,7 @@ export function createCsvExportStore({ files, i18n, preferences }) {
                 const endRow = Math.min(startRow + CHUNK_ROW_COUNT, columns.length);
                 chunks.push(formatter.formatRows(startRow, endRow));
                 set({ progressFraction: endRow / columns.length });
-                // Lets the UI render the progress and handle Cancel.
-                await waitMs(0, signal);
+                await yieldToEventLoop(signal);
             }
             return chunks;
         }

@@ -2,7 +2,7 @@ import { html, Markup } from './markup';
 import { renderHeader, renderSiteTable, renderTotals } from './renderOverview';
 import { renderSite } from './renderSite';
 import { REPORT_STYLES } from './reportStyles';
-import { waitMs } from '../../../utils/abort';
+import { yieldToEventLoop } from '../../../utils/abort';
 
 /**
  * Returns the self-contained HTML document of a report.
@@ -16,8 +16,7 @@ export async function renderReport({ scope, sites, createdAt }, context) {
     const hasSeveralSites = sites.length > 1;
     const sections = [];
     for (const site of sites) {
-        // Lets the UI render and handle touches between two sites.
-        await waitMs(0);
+        await yieldToEventLoop();
         const titlePrefix = hasSeveralSites ? `${sections.length + 1}. ` : '';
         sections.push(renderSite(site, titlePrefix, context));
     }

@@ -1,4 +1,4 @@
-import { waitMs } from '../../../utils/abort';
+import { yieldToEventLoop } from '../../../utils/abort';
 import { getErrorCode } from '../../../utils/errors';
 import { downsampleRecords } from '../../archives/session/downsampleRecords';
 import { summarizeRecords } from '../../archives/session/summary';
@@ -27,13 +27,13 @@ const CHART_BUCKET_COUNT = 160;
 async function loadArchive(range, criteria, loadRecords) {
     const recordCount = range.endIndex - range.startIndex;
     let columns;
-    await waitMs(0);
+    await yieldToEventLoop();
     try {
         columns = await loadRecords(range.sessionId, range);
     } catch (error) {
         return { recordCount, state: getErrorCode(error) === 'archive_not_found' ? 'deleted' : 'unreadable' };
     }
-    await waitMs(0);
+    await yieldToEventLoop();
     const chartBounds = getChartBounds(columns);
     return {
         recordCount,
