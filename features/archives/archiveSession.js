@@ -27,10 +27,6 @@ export function getEndIndex({ firstIndex, recordCount }) {
     return firstIndex + recordCount;
 }
 
-export function getSessionTitle({ siteName, deviceSerial }) {
-    return siteName || deviceSerial;
-}
-
 export function isSessionComplete({ recordCount, expectedRecordCount }) {
     return recordCount >= expectedRecordCount;
 }

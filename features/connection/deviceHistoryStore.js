@@ -19,6 +19,11 @@ export function getDeviceTitle({ name, serial, bleId }) {
     return name || serial || bleId;
 }
 
+/** Returns the title of an archive session or a visit, each of which keeps the site name from its own time. */
+export function getSiteTitle({ siteName, deviceSerial }) {
+    return siteName || deviceSerial;
+}
+
 const sortNewestFirst = (devices) => devices.sort((first, second) => second.lastSeenAt - first.lastSeenAt);
 
 export function createDeviceHistoryStore({ storage, keyStore, showError }) {

@@ -6,11 +6,11 @@ import NoContentState from './components/NoContentState';
 import ReportButton from './components/ReportButton';
 import VisitCard from './components/VisitCard';
 import { useUserVisitsByDay } from './useUserVisitsByDay';
-import { getVisitTitle } from './visit';
 import { formatTimeSpan } from './visitText';
 import CardList from '../../components/CardList';
 import DetailHeader from '../../components/DetailHeader';
 import TabScreen from '../connection/components/TabScreen';
+import { getSiteTitle } from '../connection/deviceHistoryStore';
 import { useFormatters } from '../preferences/useFormatters';
 
 /** The signed-in user's visits of one day, with that day's report. */
@@ -43,7 +43,7 @@ export default function DayScreen() {
                 renderCard={(visit) => (
                     <VisitCard
                         visit={visit}
-                        title={getVisitTitle(visit)}
+                        title={getSiteTitle(visit)}
                         subtitle={`${visit.deviceSerial} · ${formatTimeSpan(visit, formatters)}`}
                     />
                 )}

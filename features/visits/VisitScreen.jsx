@@ -8,13 +8,13 @@ import VisitFindings from './components/VisitFindings';
 import VisitNote from './components/VisitNote';
 import VisitWork from './components/VisitWork';
 import { useFlushOnFocus } from './useFlushOnFocus';
-import { getVisitTitle } from './visit';
 import { useVisitsStore } from './visitsStore';
 import { formatTimeSpan } from './visitText';
 import DetailHeader from '../../components/DetailHeader';
 import ScrollContent from '../../components/ScrollContent';
 import SectionHeader from '../../components/SectionHeader';
 import TabScreen from '../connection/components/TabScreen';
+import { getSiteTitle } from '../connection/deviceHistoryStore';
 import { useFormatters } from '../preferences/useFormatters';
 
 export default function VisitScreen() {
@@ -33,7 +33,7 @@ export default function VisitScreen() {
     }
     const subtitle = `${formatters.formatDate(visit.startedAt)} · ${formatTimeSpan(visit, formatters)}`;
     return (
-        <TabScreen header={<DetailHeader title={getVisitTitle(visit)} subtitle={subtitle} />}>
+        <TabScreen header={<DetailHeader title={getSiteTitle(visit)} subtitle={subtitle} />}>
             <ScrollContent>
                 <VisitFindings visit={visit} />
                 <VisitNote visit={visit} />

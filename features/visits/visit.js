@@ -41,8 +41,6 @@ export const MAX_NOTE_LENGTH = 2000;
 
 export const getLocalDay = (timeMs) => lightFormat(timeMs, 'yyyy-MM-dd');
 
-export const getVisitTitle = ({ siteName, deviceSerial }) => siteName || deviceSerial;
-
 /** @returns {Visit} */
 export function createVisit({ id, batchId, device, user, criteria, timeMs }) {
     return {

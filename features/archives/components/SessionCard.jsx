@@ -7,8 +7,9 @@ import Card from '../../../components/Card';
 import ThemedText from '../../../components/ThemedText';
 import { SPACING } from '../../../constants/layout';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { getSiteTitle } from '../../connection/deviceHistoryStore';
 import { useFormatters } from '../../preferences/useFormatters';
-import { getSessionTitle, isSessionComplete } from '../archiveSession';
+import { isSessionComplete } from '../archiveSession';
 import { formatDateRange, getCountValues } from '../sessionText';
 
 /** Renders without the session's records. `accessory` replaces the sparkline; `cardProps` go to the `Card`. */
@@ -26,7 +27,7 @@ export default function SessionCard({ session, accessory, ...cardProps }) {
         <Card style={styles.card} {...cardProps}>
             <View style={styles.titleRow}>
                 <ThemedText variant="rowTitle" style={styles.title}>
-                    {getSessionTitle(session)}
+                    {getSiteTitle(session)}
                 </ThemedText>
                 {accessory ?? <SessionSparkline sparkline={session.sparkline} width={isCompact ? 64 : 96} />}
             </View>

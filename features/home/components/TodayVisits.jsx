@@ -10,9 +10,10 @@ import SectionHeader from '../../../components/SectionHeader';
 import { SPACING } from '../../../constants/layout';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useConnectionStore } from '../../connection/connectionStore';
+import { getSiteTitle } from '../../connection/deviceHistoryStore';
 import ReportButton from '../../visits/components/ReportButton';
 import { useUserVisitsByDay } from '../../visits/useUserVisitsByDay';
-import { getLocalDay, getVisitTitle } from '../../visits/visit';
+import { getLocalDay } from '../../visits/visit';
 import { describeAttentionCount } from '../../visits/visitText';
 
 function DaySummary({ day, visits }) {
@@ -33,7 +34,7 @@ function DaySummary({ day, visits }) {
                 <ListRow
                     icon={PencilLine}
                     title={currentVisit.note === '' ? t('visits.note.add') : t('visits.note.edit')}
-                    subtitle={getVisitTitle(currentVisit)}
+                    subtitle={getSiteTitle(currentVisit)}
                     onPress={() => router.navigate(`/visits/${currentVisit.id}`)}
                 />
             )}

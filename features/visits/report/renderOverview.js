@@ -4,8 +4,8 @@ import { LOGO_SHIELD_PATH, LOGO_WAVE_PATH } from '../../../constants/logo';
 import { GRADIENTS } from '../../../constants/theme';
 import { formatUtcOffset } from '../../../utils/dateFormat';
 import { formatQuantity, getQuantityUnit } from '../../archives/session/quantities';
+import { getSiteTitle } from '../../connection/deviceHistoryStore';
 import { describeFinding } from '../describeFinding';
-import { getVisitTitle } from '../visit';
 import { getVisitStatus } from '../visitFindings';
 import { describeCriteria, formatTimeSpan } from '../visitText';
 
@@ -96,7 +96,7 @@ export function renderSiteTable(sites, context) {
     ];
     const rows = sites.map(({ visit, findings }, index) => [
         index + 1,
-        html`<b>${getVisitTitle(visit)}</b>${Boolean(visit.siteName) && html`<small>${visit.deviceSerial}</small>`}`,
+        html`<b>${getSiteTitle(visit)}</b>${Boolean(visit.siteName) && html`<small>${visit.deviceSerial}</small>`}`,
         formatters.formatTime(visit.assessedReading?.receivedAtMs ?? visit.endedAt),
         ...TABLE_QUANTITY_KEYS.map((key) => formatQuantity(key, getTableValue(visit, key), formatters)),
         renderStatus(getVisitStatus(visit), t),

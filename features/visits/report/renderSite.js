@@ -2,9 +2,10 @@ import { html } from './markup';
 import { renderArchive } from './renderArchive';
 import { renderBlock, renderFacts, renderFindingTitle, renderStatus, renderTable } from './renderElements';
 import { QUANTITY_KEYS } from '../../archives/session/quantities';
+import { getSiteTitle } from '../../connection/deviceHistoryStore';
 import { getProtectionStatus } from '../../protection/assessment';
 import { describeFinding } from '../describeFinding';
-import { countDownloadedRecords, getVisitTitle } from '../visit';
+import { countDownloadedRecords } from '../visit';
 import { getVisitStatus } from '../visitFindings';
 import {
     describeClock,
@@ -78,7 +79,7 @@ export function renderSite({ visit, archives, findings }, titlePrefix, context) 
     return html`<section class="site">
         <div class="block">
             <header>
-                <h3>${titlePrefix}${getVisitTitle(visit)}</h3>
+                <h3>${titlePrefix}${getSiteTitle(visit)}</h3>
                 <span class="muted">${deviceTexts.join(' · ')}</span>
                 ${renderStatus(getVisitStatus(visit), t)}
             </header>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import DetailHeader from '../../../../components/DetailHeader';
 import IconButton from '../../../../components/IconButton';
 import { useIsCompactLayout } from '../../../../hooks/useIsCompactLayout';
+import { getSiteTitle } from '../../../connection/deviceHistoryStore';
 import { useFormatters } from '../../../preferences/useFormatters';
-import { getSessionTitle } from '../../archiveSession';
 import { getCountValues } from '../../sessionText';
 
 // From this count on, the serial and a filtered count do not fit one line.
@@ -23,7 +23,7 @@ export default function SessionHeader({ session, totalCount, filteredCount = tot
 
     return (
         <DetailHeader
-            title={getSessionTitle(session)}
+            title={getSiteTitle(session)}
             // A fixed line count keeps the controls below from moving when the filter lengthens the text.
             subtitle={[session.deviceSerial, countText].join(
                 isCompact || totalCount >= MIN_WRAPPED_COUNT ? '\n' : ' · ',
