@@ -7,11 +7,11 @@ import { FONT_FAMILY } from '../constants/typography';
 import { useTheme } from '../hooks/useTheme';
 import { getTintStyle } from '../utils/color';
 
-export default function Badge({ icon, label, tone = 'accent', style }) {
+export default function Badge({ icon, label, tone = 'accent' }) {
     const { colors } = useTheme();
 
     return (
-        <View style={[styles.badge, getTintStyle(colors[tone]), style]}>
+        <View style={[styles.badge, getTintStyle(colors[tone])]}>
             {icon && <ThemedIcon icon={icon} tone={tone} size={13} />}
             <ThemedText variant="small" tone={tone} style={styles.label}>
                 {label}

@@ -3,9 +3,9 @@ import { ActivityIndicator } from 'react-native';
 
 import { useTheme } from '../hooks/useTheme';
 
-export default function Spinner({ tone = 'accent', size = 'small' }) {
+export default function Spinner({ tone = 'accent' }) {
     const { t } = useTranslation();
     const { colors } = useTheme();
 
-    return <ActivityIndicator color={colors[tone]} size={size} aria-label={t('common.inProgress')} />;
+    return <ActivityIndicator color={colors[tone]} aria-label={t('common.inProgress')} />;
 }

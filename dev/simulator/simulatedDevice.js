@@ -51,7 +51,6 @@ export function createSimulatedDevice(definition) {
         setSerial: (serial) => setState({ serial }),
 
         setProtocolVersion: (protocolVersion) => setState({ protocolVersion }),
-        setFirmwareVersion: (firmwareVersion) => setState({ firmwareVersion }),
         setRssi: (rssi) => setState({ rssi }),
         setBattery: (batteryPct) => setState({ batteryPct }),
 

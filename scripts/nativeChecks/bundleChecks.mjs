@@ -33,7 +33,7 @@ export function createBundleChecks(exportDirectory, platform) {
             );
         },
         'holds no test login': () => {
-            for (const { username, password } of Object.values(readJson(ROOT_DIRECTORY, 'dev/testLogins.json'))) {
+            for (const { username, password } of readJson(ROOT_DIRECTORY, 'dev/testLogins.json')) {
                 assert.ok(!bundle.includes(password), `the bundle holds the password of ${username}`);
             }
         },

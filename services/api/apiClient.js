@@ -27,7 +27,7 @@ const STATUS_BY_REFUSAL_CODE = {
 
 const SESSION_REFUSAL_CODES = ['invalid_session', 'session_expired', 'account_disabled'];
 
-export class ApiError extends AppError {
+class ApiError extends AppError {
     name = 'ApiError';
 }
 
