@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import HeaderGlow from './HeaderGlow';
 import { createStylesHook } from '../hooks/useTheme';
 
-/** The ground of every screen. Its content is clear of the status bar and of cutouts at the sides. */
+/** The background of every screen. Its content is clear of the status bar and of cutouts at the sides. */
 export default function ScreenBackground({ children }) {
     const styles = useStyles();
     const { top, left, right } = useSafeAreaInsets();

@@ -4,7 +4,7 @@ import { getErrorInfo } from '../utils/errors';
 
 const SESSION_CHECK_INTERVAL_MS = 60_000;
 
-/** Brings the state that can change while the app is away up to date. */
+/** Refreshes the state that can change while the app is closed or in the background. */
 function refreshExternalState({ auth }) {
     auth.getState().refreshSession();
     checkSession(auth);

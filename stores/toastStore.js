@@ -3,9 +3,17 @@ import { getErrorInfo } from '../utils/errors';
 import { createSelectorStore } from '../utils/store';
 import { translateError } from '../utils/translateError';
 
+/**
+ * @typedef {object} Toast
+ * @property {'info' | 'success' | 'error'} type
+ * @property {string} title
+ * @property {string} [message]
+ * @property {boolean} [isLiveAlert] Marks an alarm or a shock hazard. Opening Live, which shows it too, dismisses it.
+ */
+
 export function createToastStore({ i18n }) {
     return createSelectorStore((set) => ({
-        /** @type {{ type: 'info' | 'success' | 'error', title: string, message?: string } | null} */
+        /** @type {?Toast} */
         toast: null,
 
         showToast: (toast) => set({ toast }),

@@ -1,4 +1,4 @@
-/** An error with a stable `code`. The UI translates the code and never shows the technical message. */
+/** An error with a stable `code`. Users see the text for that code; `message` is for developers only. */
 export class AppError extends Error {
     /**
      * @param {string} code snake_case identifier

@@ -49,7 +49,7 @@ function runDatabaseModule(moduleArguments, { databaseUrl, input }) {
     return stdout;
 }
 
-/** Creates the database if it is missing, migrates it, and adds the test logins if it has no users. */
+/** Creates the database if it is missing, migrates it, and seeds an empty accounts table with the test logins. */
 export function prepareDatabase(databaseUrl) {
     runDatabaseModule(['dev_database', 'prepare'], { databaseUrl });
 }

@@ -60,7 +60,7 @@ export function createSimulatedDevice(definition) {
         /** Changes configuration fields without validation. */
         setConfig: (fields) => setState({ config: { ...getState().config, ...fields } }),
 
-        /** Sets the device clock's offset from the phone clock in seconds; negative is behind. */
+        /** Sets the device time to the phone time plus `clockOffsetS`. */
         setClockOffset: (clockOffsetS) => setState({ clockOffsetS }),
 
         /** Sets how long the device is unreachable after a firmware update. */

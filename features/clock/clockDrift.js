@@ -5,9 +5,9 @@ const YEAR_S = 365.25 * 86_400;
 const truncateToSeconds = (timeMs) => Math.floor(timeMs / 1000);
 
 /**
- * Returns the device clock's offset from the phone clock at the midpoint of the round trip, in seconds; negative when
- * the device is behind. The device truncates to whole seconds, so the phone time is truncated too, and any second that
- * the phone showed during the round trip counts as no drift.
+ * Returns the device time minus the phone time at the midpoint of the round trip. The device truncates to whole
+ * seconds, so the phone time is truncated too, and any second that the phone showed during the round trip counts as
+ * no drift.
  */
 export function calculateClockDriftS({ unixSeconds, requestedAtMs, respondedAtMs }) {
     if (unixSeconds >= truncateToSeconds(requestedAtMs) && unixSeconds <= truncateToSeconds(respondedAtMs)) {

@@ -51,7 +51,7 @@ export function createFirmwareStore({ auth, connection, changeLog, files, create
             const jobId = createUuid();
             try {
                 auth.getState().assertPermission('updateFirmware');
-                assertInstallable(file, getDeviceInfo(), isVersionConfirmed);
+                assertInstallable(file, requireDeviceInfo(), isVersionConfirmed);
                 await connection.getState().runOperation('firmware', (operation) => runJob(jobId, file, operation));
             } catch (error) {
                 if (get().job?.id !== jobId) {
@@ -76,7 +76,7 @@ export function createFirmwareStore({ auth, connection, changeLog, files, create
         clearLocalData: () => get().dismissJob(),
     }));
 
-    function getDeviceInfo() {
+    function requireDeviceInfo() {
         const { client } = connection.getState();
         if (!client) {
             throw new AppError('not_connected', 'firmware actions need a connection');
@@ -88,7 +88,7 @@ export function createFirmwareStore({ auth, connection, changeLog, files, create
     async function pickAndLoadFile(signal) {
         auth.getState().assertPermission('updateFirmware');
         // Android's picker puts the app in the background, where the link may drop, so the model is taken first.
-        const { model } = getDeviceInfo();
+        const { model } = requireDeviceInfo();
         const pickedFile = await files.pickFile();
         return pickedFile && loadFirmwareFile(pickedFile, model, signal);
     }

@@ -54,7 +54,7 @@ export function createConnector({ getManager, getRadioState }) {
                 await cancelConnection(bleId);
             }
         });
-        // On Android a cancel can overtake its connect, so repeat it until the connect settles.
+        // Android may process the cancel before the connect, so repeat it until the connect settles.
         for (let cancelCount = 0; isConnecting && cancelCount < MAX_CANCEL_COUNT; cancelCount += 1) {
             await cancelConnection(bleId);
             await waitForSettlement(connectPromise, CANCEL_INTERVAL_MS);

@@ -42,7 +42,7 @@ function installErrorHandlers() {
         isFatal ? handleFatalError(redactError(error), true) : recordNonFatalError(error),
     );
     forwardRenderErrors();
-    // The library's own rejection tracker observes a Promise polyfill that Hermes does not use.
+    // Hermes has its own Promise, so the library's tracker, which hooks a polyfill, sees no rejection.
     globalThis.HermesInternal.enablePromiseRejectionTracker({
         allRejections: true,
         onUnhandled: (rejectionId, error) => recordNonFatalError(error),

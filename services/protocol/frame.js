@@ -32,7 +32,7 @@ export function encodeFrame(command, payload) {
 
 /**
  * Extracts frames from a byte stream. After an invalid length, a bad CRC, or 200 ms without the rest of a frame, it
- * drops one byte and searches for the next start byte.
+ * resumes its search one byte after the failed start byte.
  *
  * @param {object} listeners
  * @param {(command: number, payload: Uint8Array) => void} listeners.onFrame `payload` is a copy.

@@ -4,6 +4,8 @@ import { createFakeSystemServices } from '../fakes/fakeSystemServices';
 const ASYNC_STORAGE_METHODS = ['getItem', 'multiGet', 'getAllKeys', 'setItem', 'removeItem', 'multiRemove'];
 const SECURE_STORE_METHODS = ['getItem', 'setItem', 'deleteItem'];
 
+const createPendingPromise = () => new Promise(() => {});
+
 /**
  * Creates the adapters of one app process over `environment`. After `kill` they neither store nor send, and no call
  * settles, so the app's cleanup code has no effect. Storage calls complete in order, each after `storageLatencyMs`.
@@ -17,8 +19,10 @@ export function createAppProcess(environment, storageLatencyMs) {
     let failingStorageCallCount = 0;
 
     async function callUnlessKilled(callAdapter) {
-        const blockIfKilled = () => state.isKilled && new Promise(() => {});
-        return blockIfKilled() || callAdapter().finally(blockIfKilled);
+        if (state.isKilled) {
+            return createPendingPromise();
+        }
+        return callAdapter().finally(() => (state.isKilled ? createPendingPromise() : undefined));
     }
 
     async function runStorageCall(callStorage, createError) {

@@ -25,7 +25,7 @@ const INITIAL_READ_COUNT = 2;
 const countArbitrary = fc.constantFrom(1, 1, 1, 2, 2, 3, Infinity);
 
 const getRecoveryMs = ({ reconnectTimeoutMs = 0 }) => reconnectTimeoutMs;
-// The response timeout runs only for the oldest pending request, so the timeouts of a window add up.
+// Pending requests time out one after another, so the timeouts of a window add up.
 const getWindowTimeoutMs = ({ maxPendingCount = 1 }) => maxPendingCount * REQUEST_TIMEOUT_MS;
 const getLinkFailureMs = (operation) => getWindowTimeoutMs(operation) + RESPONSE_TIMEOUT_MS + getRecoveryMs(operation);
 

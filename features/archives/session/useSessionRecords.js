@@ -4,7 +4,7 @@ import { isCancellation, rejectOnAbort, waitMs } from '../../../utils/abort';
 import { getErrorInfo } from '../../../utils/errors';
 import { useArchivesStore } from '../archivesStore';
 
-// A download extends its session many times a second.
+// A download extends its session twice a second.
 const RELOAD_INTERVAL_MS = 2000;
 
 /** Loads the `columns` of `session`, null at first, and loads them again when the session has grown. */

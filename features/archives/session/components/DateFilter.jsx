@@ -15,7 +15,7 @@ import { playHaptic } from '../../../../services/platform/haptics';
 import { useFormatters } from '../../../preferences/useFormatters';
 import { getDayRange, getRecentDayRange } from '../filterRecords';
 
-function FilterChip({ type, icon, selectedType, onPress }) {
+function RangeChip({ type, icon, selectedType, onPress }) {
     const { t } = useTranslation();
     const styles = useStyles();
     const isCompact = useIsCompactLayout();
@@ -61,14 +61,14 @@ export default function DateFilter({ session, filter, onChange }) {
         <View>
             <View role="radiogroup" aria-label={t('archiveSession.filter.label')} style={styles.chips}>
                 {Object.entries(presetRanges).map(([type, range]) => (
-                    <FilterChip
+                    <RangeChip
                         key={type}
                         type={type}
                         selectedType={filter.type}
                         onPress={() => applyFilter(type, range)}
                     />
                 ))}
-                <FilterChip
+                <RangeChip
                     type="dates"
                     icon={Calendar}
                     selectedType={filter.type}

@@ -16,7 +16,7 @@ import { useTheme } from '../../../../hooks/useTheme';
 import { useFormatters } from '../../../preferences/useFormatters';
 import { getDayRange } from '../filterRecords';
 
-/** Sets one limit of `range` to the day of `date`. The other limit follows when it would be on the wrong side. */
+/** Sets one limit of `range` to the day of `date`. The other limit follows if the range would otherwise be reversed. */
 function setRangeLimit(range, limitName, date) {
     return limitName === 'startMs'
         ? getDayRange(date, Math.max(date, range.endMs))
