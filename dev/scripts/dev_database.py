@@ -59,7 +59,7 @@ async def add_test_logins() -> None:
 
 @cli.command("prepare")
 def prepare_database() -> None:
-    """Create the database if it is missing, migrate it, and add the test logins if it has no users."""
+    """Create the database if it is missing, migrate it, and seed an empty accounts table with the test logins."""
     url = get_database_url()
     try:
         create_missing_database(url)
