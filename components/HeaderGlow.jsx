@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import { Defs, Ellipse, RadialGradient, Stop, Svg } from 'react-native-svg';
 
@@ -7,7 +7,7 @@ import { useTheme } from '../hooks/useTheme';
 const RADIUS_X = 300;
 const RADIUS_Y = 200;
 
-export default function HeaderGlow() {
+function HeaderGlow() {
     const { colors, glowOpacity } = useTheme();
     const gradientId = useId();
 
@@ -23,6 +23,8 @@ export default function HeaderGlow() {
         </Svg>
     );
 }
+
+export default memo(HeaderGlow);
 
 const styles = StyleSheet.create({
     glow: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
