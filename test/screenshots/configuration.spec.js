@@ -65,9 +65,16 @@ test('write and change log', async ({ app, captureState }) => {
     await pressButton(app, 'write.action', { count: 2 });
     await waitForText(app, 'write.confirm');
     await captureState('write-confirmation');
-    await callDevice(app, 'forceStatus', STATUS.BUSY, { ...WRITE, count: 14 });
+    await callDevice(app, 'forceStatus', STATUS.BUSY, { ...WRITE, count: Infinity });
     await pressButton(app, 'write.confirm');
     await captureState('write-in-progress');
+    await waitForText(app, 'outcome.failed.title');
+    await captureState('write-not-applied');
+    await closeOutcome(app);
+
+    await callDevice(app, 'clearFaults');
+    await pressButton(app, 'write.action', { count: 2 });
+    await pressButton(app, 'write.confirm');
     await waitForText(app, 'outcome.ok.title');
     await captureState('write-verified');
     await closeOutcome(app);

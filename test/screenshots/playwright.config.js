@@ -6,6 +6,7 @@ module.exports = defineConfig({
     ...baseConfig,
     testDir: '.',
     timeout: 300_000,
+    fullyParallel: true,
     use: { ...baseConfig.use, deviceScaleFactor: 2 },
     projects: [
         { name: 'en', use: { locale: 'en-GB' } },

@@ -53,7 +53,8 @@ export function createAppDriver(page, locale) {
         async emulateColorScheme(colorScheme) {
             await page.emulateMedia({ colorScheme });
             for (let frameIndex = 0; frameIndex < REDRAW_FRAME_COUNT; frameIndex += 1) {
-                await page.evaluate(() => new Promise(requestAnimationFrame));
+                // Unlike `requestAnimationFrame`, an animation also runs while a test has paused the clock.
+                await page.evaluate(() => document.body.animate(null, 1).finished);
             }
         },
 
