@@ -36,7 +36,7 @@ test('acceptance check 11: switching to English changes the menu, the dialogs an
     expect(screen.getByRole('button', { name: 'Output A' })).toBeOnTheScreen();
 });
 
-test("the first launch follows the phone's language, and Sign-in can switch it", async () => {
+test('a Turkish phone starts in Turkish, and Sign-in can switch it', async () => {
     await renderApp({ role: null, languageCode: 'tr' });
     await pressButton('Giriş yap');
     expect(screen.getByText('Kullanıcı adınızı girin.')).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
 import { THEMES } from '../../constants/theme';
+import LiveScreen from '../../features/live/LiveScreen';
 import { COMMAND, STATUS } from '../../services/protocol/commands';
 import {
     advanceTimeMs,
@@ -41,7 +42,7 @@ async function findRerenderedElements(action) {
     return getElements().filter(({ props }) => !previousProps.has(props));
 }
 
-test('acceptance check 4: an ON potential outside its limits has an alarm badge, and values refresh every second', async () => {
+test('acceptance check 4: the ON card follows each new reading and has an alarm badge outside its limits', async () => {
     const { device } = await renderApp();
     device.setConfig({ onMinMv: -1200, onMaxMv: -850 });
     await scanAndConnect(device);
@@ -196,4 +197,14 @@ test('a new reading re-renders nothing while another tab is in front', async () 
     const elements = await findRerenderedElements(() => setLiveValues(device, { onMv: -1300 }));
 
     expect(elements.map(({ type }) => type)).toEqual([]);
+});
+
+test('a new reading re-renders only the Live screen while it is in front', async () => {
+    const { device } = await renderLive();
+
+    const elements = await findRerenderedElements(() => setLiveValues(device, { onMv: -1300 }));
+
+    const liveElements = new Set(screen.UNSAFE_getByType(LiveScreen).findAll(() => true));
+    expect(elements.length).toBeGreaterThan(0);
+    expect(elements.filter((element) => !liveElements.has(element)).map(({ type }) => type)).toEqual([]);
 });
