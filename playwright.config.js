@@ -22,7 +22,7 @@ module.exports = defineConfig({
     testDir: 'test/e2e',
     timeout: 120_000,
     expect: { timeout: 20_000 },
-    workers: 1,
+    workers: 2,
     reporter: 'list',
     globalSetup: require.resolve('./test/e2e/support/buildBundle'),
     use: {

@@ -5,13 +5,14 @@ import { fakeAndroidDatePicker } from '../fakes/fakeAndroidDatePicker';
 import {
     advanceTimeMs,
     applyExternalChange,
+    mountApp,
     openTab,
     pressButton,
     pressControl,
     renderApp,
     renderConnectedApp,
-    restartApp,
 } from '../support/appHarness';
+import { downloadArchive, launchWithArchive } from '../support/archiveHarness';
 import { createSamples } from '../support/archiveRecords';
 import { TEST_START_MS } from '../support/storeHarness';
 
@@ -25,19 +26,17 @@ function createDailySamples(offValues) {
 
 const TEN_DAYS = createDailySamples([-700, -901, -902, -903, -904, -905, -906, -907, -908, -909]);
 
-async function downloadSamples(samples) {
-    const environment = await renderConnectedApp();
-    environment.device.replaceArchive(samples);
-    await openTab('Archives');
-    await pressButton('Download');
-    await advanceTimeMs(3000);
-    return environment;
+/** Downloads `samples` without the screens. Returns the test environment and the session's route. */
+async function storeSamples(samples) {
+    const app = await launchWithArchive(samples);
+    const { sessionId } = await downloadArchive(app);
+    app.stopStores();
+    return { environment: app.environment, sessionUrl: `/archives/${sessionId}` };
 }
 
 async function openSession(samples) {
-    const environment = await downloadSamples(samples);
-    await pressButton('Open archive');
-    return environment;
+    const { environment, sessionUrl } = await storeSamples(samples);
+    return mountApp(environment, sessionUrl);
 }
 
 const selectOption = (name) => pressControl('radio', name);
@@ -65,11 +64,9 @@ test('acceptance check 6: tapping the OFF header twice sorts ascending, then des
 });
 
 test('the table and the summary use the stored criteria, without a device', async () => {
-    const environment = await downloadSamples(createDailySamples([-900, -1000]));
+    const { environment, sessionUrl } = await storeSamples(createDailySamples([-900, -1000]));
     await environment.asyncStorage.setItem('criteria', JSON.stringify({ minMv: -1200, maxMv: -950 }));
-    await restartApp(environment);
-    await openTab('Archives');
-    await pressButton(/2 records/);
+    await mountApp(environment, sessionUrl);
 
     expect(screen.getByLabelText(/OFF −900 mV, Under-protected/)).toBeOnTheScreen();
     await selectOption('Summary');
@@ -167,11 +164,12 @@ test('an open session shows the records that its download adds', async () => {
 });
 
 test('an unreadable session says so and can be deleted', async () => {
-    const { asyncStorage } = await downloadSamples(createSamples(5));
+    const { environment, sessionUrl } = await storeSamples(createSamples(5));
+    const { asyncStorage } = environment;
     const chunkKey = [...asyncStorage.entries.keys()].find((key) => key.startsWith('archiveChunk/'));
     asyncStorage.entries.set(chunkKey, 'corrupt');
 
-    await pressButton('Open archive');
+    await mountApp(environment, sessionUrl);
     expect(screen.getByText('The saved archive is damaged')).toBeOnTheScreen();
 
     await pressButton('Delete archive');

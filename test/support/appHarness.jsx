@@ -17,7 +17,8 @@ export async function applyExternalChange(action) {
     await advanceTimeMs(0);
 }
 
-async function mountApp(environment, initialUrl) {
+/** Mounts the real routes over an existing test environment, and returns it. */
+export async function mountApp(environment, initialUrl) {
     const adapters = { ...environment, DatePicker: NativeDatePicker };
     const wrapper = ({ children }) => <AppProviders adapters={adapters}>{children}</AppProviders>;
     renderRouter('./app', { wrapper, initialUrl });

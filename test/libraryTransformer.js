@@ -1,0 +1,12 @@
+const { transformSync } = require('esbuild');
+
+/** A Jest transformer for libraries that need only their TypeScript, JSX and ES modules converted. */
+module.exports = {
+    process: (source, path) =>
+        transformSync(source, {
+            loader: path.endsWith('.ts') ? 'ts' : 'tsx',
+            format: 'cjs',
+            jsx: 'automatic',
+            target: 'node20',
+        }),
+};
