@@ -26,6 +26,8 @@ function getTabTone({ isSelected, disabledReason }) {
 function Tab({ tab }) {
     const styles = useStyles();
     const tone = getTabTone(tab);
+    // Equal widths would cut the longest label on a narrow phone, so there each tab takes its label's width.
+    const widthStyle = useIsCompactLayout() ? { flexGrow: 1 } : { flex: tab.isSelected ? 1.2 : 1 };
 
     // A disabled tab still takes presses, so that it can say why it is disabled.
     return (
@@ -34,7 +36,7 @@ function Tab({ tab }) {
             aria-selected={tab.isSelected}
             accessibilityHint={tab.disabledReason}
             onPress={tab.onPress}
-            style={[styles.tab, tab.isSelected && styles.selectedTab]}
+            style={[styles.tab, widthStyle, tab.isSelected && styles.selectedTab]}
         >
             {tab.isSelected && (
                 <LinearGradient {...GRADIENTS.selectedTab} style={[StyleSheet.absoluteFill, styles.gradient]} />
@@ -97,10 +99,10 @@ const useStyles = createStylesHook((colors) => ({
         backgroundColor: colors.surface,
         boxShadow: `0 6px 18px ${colors.shadow}`,
     },
-    tab: { flexGrow: 1, borderRadius: RADIUS.pill },
+    tab: { borderRadius: RADIUS.pill },
     selectedTab: {
         minWidth: 64,
-        paddingHorizontal: 8,
+        paddingHorizontal: 6,
         backgroundColor: colors.brand,
         boxShadow: `0 0 16px ${colors.brandShadow}`,
     },

@@ -118,7 +118,7 @@ const useStyles = createStylesHook((colors) => ({
         borderTopRightRadius: RADIUS.sheet,
         backgroundColor: colors.surface,
     },
-    header: { gap: 16, paddingTop: 10, paddingBottom: 6, paddingHorizontal: SPACING.gutter },
+    header: { gap: 16, paddingTop: 10, paddingBottom: 10, paddingHorizontal: SPACING.gutter },
     grabber: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, backgroundColor: colors.textSecondary },
     content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter },
     footer: { gap: SPACING.gap, paddingTop: 18, paddingHorizontal: SPACING.gutter },
