@@ -6,6 +6,7 @@ import ForgetDeviceSheet from './components/ForgetDeviceSheet';
 import NoContentState from './components/NoContentState';
 import SiteDetails from './components/SiteDetails';
 import SiteHistory from './components/SiteHistory';
+import Button from '../../components/Button';
 import DetailHeader from '../../components/DetailHeader';
 import TabScreen from '../connection/components/TabScreen';
 import { useDeviceHistoryStore } from '../connection/deviceHistoryStore';
@@ -21,7 +22,14 @@ export default function SiteScreen() {
             {device ? (
                 <SiteHistory
                     serial={serial}
-                    header={<SiteDetails device={device} onForgetPress={() => setIsSheetOpen(true)} />}
+                    header={<SiteDetails device={device} />}
+                    footer={
+                        <Button
+                            variant="danger"
+                            label={t('visits.forget.action')}
+                            onPress={() => setIsSheetOpen(true)}
+                        />
+                    }
                 />
             ) : (
                 <NoContentState title={t('visits.site.unknownTitle')} message={t('visits.site.unknownMessage')} />

@@ -12,7 +12,7 @@ import { useOpenDevice } from '../../connection/useOpenDevice';
 import { useFormatters } from '../../preferences/useFormatters';
 import { useAssessedVisit } from '../visitsStore';
 
-export default function SiteDetails({ device, onForgetPress }) {
+export default function SiteDetails({ device }) {
     const { t } = useTranslation();
     const { formatDateTime } = useFormatters();
     const openDevice = useOpenDevice();
@@ -42,7 +42,6 @@ export default function SiteDetails({ device, onForgetPress }) {
                 <FactRow label={t('configuration.fields.firmware')} value={device.firmwareVersion} />
                 <FactRow label={t('visits.site.lastConnection')} value={formatDateTime(device.lastSeenAt)} />
             </ListGroup>
-            <Button variant="outline" size="medium" label={t('visits.forget.action')} onPress={onForgetPress} />
         </>
     );
 }

@@ -3,12 +3,14 @@ import History from 'lucide-react-native/icons/history';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import VisitCard from './VisitCard';
 import CardList from '../../../components/CardList';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import SegmentedControl from '../../../components/SegmentedControl';
+import { SPACING } from '../../../constants/layout';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useArchivesStore } from '../../archives/archivesStore';
 import SessionCard from '../../archives/components/SessionCard';
@@ -18,8 +20,8 @@ import { useFormatters } from '../../preferences/useFormatters';
 import { useOpenSession } from '../useOpenSession';
 import { useVisitsStore } from '../visitsStore';
 
-/** Lists a device's visits, archives or changes under `header`. */
-export default function SiteHistory({ serial, header }) {
+/** Lists a device's visits, archives or changes between `header` and `footer`. */
+export default function SiteHistory({ serial, header, footer }) {
     const { t } = useTranslation();
     const { formatRelativeDay, formatTime } = useFormatters();
     const nowMs = useNowMs();
@@ -85,6 +87,12 @@ export default function SiteHistory({ serial, header }) {
                     />
                 </ListGroup>
             }
+            ListFooterComponent={footer}
+            ListFooterComponentStyle={styles.footer}
         />
     );
 }
+
+const styles = StyleSheet.create({
+    footer: { paddingTop: SPACING.gap },
+});
