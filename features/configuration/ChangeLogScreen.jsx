@@ -37,7 +37,10 @@ export default function ChangeLogScreen() {
             header={
                 <DetailHeader
                     title={t('configuration.changeLog.title')}
-                    subtitle={t('configuration.changeLog.count', { count: visibleChanges.length })}
+                    subtitle={
+                        visibleChanges.length > 0 &&
+                        t('configuration.changeLog.count', { count: visibleChanges.length })
+                    }
                 />
             }
             toolbar={

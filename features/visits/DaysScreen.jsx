@@ -40,7 +40,7 @@ export default function DaysScreen() {
             header={
                 <DetailHeader
                     title={t('visits.days.title')}
-                    subtitle={t('visits.days.count', { count: days.length })}
+                    subtitle={days.length > 0 && t('visits.days.count', { count: days.length })}
                 />
             }
         >

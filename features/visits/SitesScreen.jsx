@@ -24,7 +24,10 @@ export default function SitesScreen() {
     const [query, setQuery] = useState('');
     const matches = useMemo(() => searchDevices(devices, query), [devices, query]);
     const header = (
-        <DetailHeader title={t('visits.sites.title')} subtitle={t('visits.siteCount', { count: matches.length })} />
+        <DetailHeader
+            title={t('visits.sites.title')}
+            subtitle={devices.length > 0 && t('visits.siteCount', { count: matches.length })}
+        />
     );
 
     function changeQuery(text) {
