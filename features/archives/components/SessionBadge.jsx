@@ -20,7 +20,11 @@ export default function SessionBadge({ session }) {
     const formatters = useFormatters();
     const criteria = useCriteria();
     const isDownloading = useDownloadStore((state) => state.progress?.sessionId === session.id);
+    const isPaused = useDownloadStore((state) => state.progress?.phase === 'reconnecting');
 
+    if (isDownloading && isPaused) {
+        return <Badge icon={CirclePause} tone="warning" label={t('archives.download.paused')} />;
+    }
     if (isDownloading) {
         return <Badge icon={Download} tone="seriesOff" label={t('archives.download.downloading')} />;
     }
