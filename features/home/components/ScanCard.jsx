@@ -20,9 +20,15 @@ export default function ScanCard() {
     const isScanning = status === 'scanning';
     const emptySubtitle = isScanning ? t('home.scanning') : t('home.scanPrompt');
     const button = isScanning ? (
-        <Button size="medium" variant="secondary" label={t('home.stopScan')} onPress={stopScan} />
+        <Button size="medium" variant="secondary" label={t('home.stopScan')} onPress={stopScan} style={styles.button} />
     ) : (
-        <Button size="medium" label={t('home.scan')} disabled={isConnecting} onPress={startScan} />
+        <Button
+            size="medium"
+            label={t('home.scan')}
+            disabled={isConnecting}
+            onPress={startScan}
+            style={styles.button}
+        />
     );
 
     return (
@@ -41,4 +47,5 @@ export default function ScanCard() {
 const styles = StyleSheet.create({
     card: { paddingVertical: 0 },
     compactCard: { paddingTop: 0 },
+    button: { minWidth: 88 },
 });
