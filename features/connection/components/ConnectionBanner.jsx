@@ -24,6 +24,9 @@ const TONES_BY_STATE = {
     failed: 'danger',
 };
 
+// Two lines of status must fit the banner's fixed height.
+const MAX_STATUS_FONT_SCALE = 1.1;
+
 function BannerAction() {
     const { t } = useTranslation();
     const isCompact = useIsCompactLayout();
@@ -63,10 +66,14 @@ export default function ConnectionBanner() {
                 <View style={[styles.dot, { backgroundColor: colors[tone] }]} />
             )}
             <View accessible style={styles.status}>
-                <ThemedText variant="label" tone={tone}>
+                <ThemedText variant="label" tone={tone} maxFontSizeMultiplier={MAX_STATUS_FONT_SCALE}>
                     {stateText}
                 </ThemedText>
-                {state !== 'scanning' && device?.serial && <ThemedText variant="number">{device.serial}</ThemedText>}
+                {state !== 'scanning' && device?.serial && (
+                    <ThemedText variant="number" maxFontSizeMultiplier={MAX_STATUS_FONT_SCALE}>
+                        {device.serial}
+                    </ThemedText>
+                )}
             </View>
             <BannerAction />
         </View>
