@@ -11,7 +11,8 @@ const ESBUILD_PACKAGE_PREFIXES = [
     'internmap',
     'lucide-react-native',
     'crypto-es',
-    'react-native-(reanimated|worklets|gesture-handler|svg)',
+    'expo-router',
+    'react-native-(reanimated|worklets|gesture-handler|svg|screens)',
 ];
 
 const commonConfig = {
@@ -31,8 +32,10 @@ function createPlatformProject(platform) {
         testEnvironment: '@shopify/react-native-skia/jestEnv.js',
         resolver: 'react-native-worklets/jest/resolver',
         transform: {
-            [`/node_modules/(${ESBUILD_PACKAGE_PREFIXES.join('|')}).*\\.(m?js|tsx?)$`]:
+            [`/node_modules/(${ESBUILD_PACKAGE_PREFIXES.join('|')}).*\\.(m?js|tsx?)$`]: [
                 '<rootDir>/test/libraryTransformer.js',
+                { platform },
+            ],
             '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } }],
         },
         setupFiles: ['react-native-gesture-handler/jestSetup'],
