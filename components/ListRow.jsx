@@ -8,7 +8,17 @@ import TouchTarget from './TouchTarget';
 import { SPACING } from '../constants/layout';
 
 /** `leading` replaces the icon. A row with `onPress` is a button, and ends in a chevron unless it has `trailing`. */
-export default function ListRow({ icon, iconTone, leading, title, titleTone, subtitle, trailing, ...containerProps }) {
+export default function ListRow({
+    icon,
+    iconTone,
+    leading,
+    title,
+    titleTone,
+    subtitle,
+    subtitleTone = 'textSecondary',
+    trailing,
+    ...containerProps
+}) {
     const { onPress, disabled } = containerProps;
     const Container = onPress ? TouchTarget : View;
 
@@ -20,7 +30,7 @@ export default function ListRow({ icon, iconTone, leading, title, titleTone, sub
                     {title}
                 </ThemedText>
                 {Boolean(subtitle) && (
-                    <ThemedText variant="caption" tone="textSecondary">
+                    <ThemedText variant="caption" tone={subtitleTone}>
                         {subtitle}
                     </ThemedText>
                 )}

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
+import Zap from 'lucide-react-native/icons/zap';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import ListRow from './ListRow';
@@ -8,10 +9,11 @@ import { CENTERED_COLUMN, MOTION_DURATION_MS, RADIUS, SPACING } from '../constan
 import { useToastStore } from '../hooks/useStores';
 import { createStylesHook } from '../hooks/useTheme';
 
-const ICON_PROPS_BY_TYPE = {
+const ROW_PROPS_BY_TYPE = {
     info: { icon: Info, iconTone: 'accent' },
     success: { icon: CircleCheck, iconTone: 'success' },
     error: { icon: CircleAlert, iconTone: 'danger' },
+    hazard: { icon: Zap, iconTone: 'background', titleTone: 'background', subtitleTone: 'background' },
 };
 
 /** The toast store's message, if it has one. A tap dismisses it. */
@@ -23,9 +25,12 @@ export default function Toast() {
         return null;
     }
     return (
-        <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)} style={styles.toast}>
+        <Animated.View
+            entering={FadeInDown.duration(MOTION_DURATION_MS)}
+            style={[styles.toast, toast.type === 'hazard' && styles.hazardToast]}
+        >
             <ListRow
-                {...ICON_PROPS_BY_TYPE[toast.type]}
+                {...ROW_PROPS_BY_TYPE[toast.type]}
                 title={toast.title}
                 subtitle={toast.message}
                 trailing={null}
@@ -45,4 +50,5 @@ const useStyles = createStylesHook((colors) => ({
         backgroundColor: colors.surfaceRaised,
         boxShadow: `0 8px 24px ${colors.shadow}`,
     },
+    hazardToast: { borderColor: colors.danger, backgroundColor: colors.danger },
 }));

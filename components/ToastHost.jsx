@@ -14,6 +14,7 @@ const TOAST_TYPES = {
     info: { durationMs: 4000 },
     success: { durationMs: 4000, haptic: 'success' },
     error: { durationMs: 10_000, haptic: 'failure' },
+    hazard: { durationMs: 10_000, haptic: 'failure' },
 };
 
 /**

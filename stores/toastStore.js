@@ -5,7 +5,7 @@ import { translateError } from '../utils/translateError';
 
 /**
  * @typedef {object} Toast
- * @property {'info' | 'success' | 'error'} type
+ * @property {'info' | 'success' | 'error' | 'hazard'} type
  * @property {string} title
  * @property {string} [message]
  * @property {boolean} [isLiveAlert] Marks an alarm or a shock hazard. Opening Live, which shows it too, dismisses it.

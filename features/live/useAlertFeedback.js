@@ -36,7 +36,7 @@ export function useAlertFeedback(isLiveSelected) {
         const message = isHazard
             ? t('protection.shockHazard.message', { voltage: formatDecimal(acV, 2) })
             : t('live.alarmMessage');
-        showToast({ type: 'error', title: titles[0], message, isLiveAlert: true });
+        showToast({ type: isHazard ? 'hazard' : 'error', title: titles[0], message, isLiveAlert: true });
     });
 
     useEffect(() => {
