@@ -118,3 +118,12 @@ test('the Device tab says why it does not open without a connection', async () =
     expect(screen.getByText('Connect to a device first')).toBeOnTheScreen();
     expect(screen).toHavePathname('/');
 });
+
+test('offers the system settings on Live when Bluetooth is turned off during a connection', async () => {
+    const { simulator } = await renderConnectedApp();
+    await applyExternalChange(() => simulator.setBluetoothState('bluetooth_off'));
+
+    await pressButton('Open settings');
+
+    expect(simulator.getState().openedSettings).toBe('bluetooth_off');
+});

@@ -8,6 +8,13 @@ import { useBluetoothStore } from '../bluetoothStore';
 import { useConnectionStore } from '../connectionStore';
 import { getDeviceTitle } from '../deviceHistoryStore';
 
+// The Bluetooth state whose system settings screen resolves each error.
+const SETTINGS_STATE_BY_CODE = {
+    bluetooth_off: 'bluetooth_off',
+    bond_lost: 'bluetooth_off',
+    permission_denied: 'permission_denied',
+};
+
 /** Says why the connection failed, with the action that Reconnect does not cover. Renders nothing otherwise. */
 export default function ConnectionFailure() {
     const { t } = useTranslation();
@@ -33,11 +40,11 @@ export default function ConnectionFailure() {
                         onPress={() => setIsConfirming(true)}
                     />
                 )}
-                {error.code === 'bond_lost' && (
+                {error.code in SETTINGS_STATE_BY_CODE && (
                     <Button
                         size="medium"
                         label={t('connection.openSettings')}
-                        onPress={() => openSettings('bluetooth_off')}
+                        onPress={() => openSettings(SETTINGS_STATE_BY_CODE[error.code])}
                     />
                 )}
             </ErrorNotice>
