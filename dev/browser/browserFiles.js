@@ -1,3 +1,5 @@
+import { runNativeOperation } from '../../services/platform/runNativeOperation';
+
 function downloadFile({ fileName, mimeType, chunks }) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob(chunks, { type: mimeType }));
@@ -27,13 +29,15 @@ export const browserFiles = {
         }
         return { name: file.name, size: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
     },
-    shareTextFile: async (file) => downloadFile(file),
+    shareTextFile: (file) => runNativeOperation('share_failed', 'file download failed', () => downloadFile(file)),
     // Downloads belong to the browser, so there is no cache to clear.
     deleteSharedFiles: () => Promise.resolve(),
 };
 
 /** Stand-in for services/platform/printer.js: downloads the HTML that a phone prints. */
 export const browserPrinter = {
-    sharePdf: async ({ html, fileName }) =>
-        downloadFile({ fileName: fileName.replace(/\.pdf$/, '.html'), mimeType: 'text/html', chunks: [html] }),
+    sharePdf: ({ html, fileName }) =>
+        runNativeOperation('print_failed', 'report download failed', () =>
+            downloadFile({ fileName: fileName.replace(/\.pdf$/, '.html'), mimeType: 'text/html', chunks: [html] }),
+        ),
 };

@@ -57,7 +57,7 @@ test('views and export of a large archive', async ({ app, page, captureState }) 
     });
     await pressButton(app, 'export.start');
     await captureState('session-export-progress');
-    await expect(app.getText(app.t('errors.unexpected.title'))).toBeVisible();
+    await expect(app.getText(app.t('errors.share_failed.title'))).toBeVisible();
     await captureState('session-export-failed');
 });
 

@@ -85,7 +85,7 @@ test('a note and a report, with their failures', async ({ app, page, captureStat
     await expect(app.getText(t('report.preparing'))).toBeVisible();
     await captureState('visits-report-busy');
     await page.clock.resume();
-    await expect(app.getText(t('errors.unexpected.title'))).toBeVisible();
+    await expect(app.getText(t('errors.print_failed.title'))).toBeVisible();
     await page.waitForTimeout(MOTION_DURATION_MS);
     await captureState('visits-report-failed');
 
