@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromByteArray } from 'base64-js';
 import crc32 from 'crc/calculators/crc32';
 
 import { createView } from '../../services/protocol/bytes';
@@ -17,6 +17,17 @@ const CRC_BYTE_COUNT = 4;
 
 const calculateByteCount = (recordCount) => CRC_BYTE_COUNT + recordCount * RECORD_BYTE_COUNT;
 const calculateCrc = (bytes) => crc32(bytes.subarray(CRC_BYTE_COUNT)) >>> 0;
+
+/** Without a JIT, the engine's `atob` and this loop take half the time of base64-js. */
+function decodeBase64(text) {
+    const characters = atob(text);
+    const { length } = characters;
+    const bytes = new Uint8Array(length);
+    for (let index = 0; index < length; index += 1) {
+        bytes[index] = characters.charCodeAt(index);
+    }
+    return bytes;
+}
 
 /** Returns columns that are views of `bytes`. */
 function createColumnViews(bytes) {
@@ -53,7 +64,7 @@ export function encodeChunk(sources, startIndex, endIndex) {
 
 /** Returns the records of a chunk that starts at `firstIndex`. Throws unless `minRecordCount` are intact. */
 export function decodeChunk(text, firstIndex, minRecordCount) {
-    const bytes = toByteArray(text);
+    const bytes = decodeBase64(text);
     if (bytes.length < calculateByteCount(minRecordCount)) {
         throw new RangeError(`chunk length ${bytes.length} is too short for ${minRecordCount} records`);
     }
