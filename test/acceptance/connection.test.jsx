@@ -119,8 +119,9 @@ test('the Device tab says why it does not open without a connection', async () =
     expect(screen).toHavePathname('/');
 });
 
-test('offers the system settings on Live when Bluetooth is turned off during a connection', async () => {
+test('offers the system settings on the Device tab when Bluetooth is turned off', async () => {
     const { simulator } = await renderConnectedApp();
+    await openTab('Device');
     await applyExternalChange(() => simulator.setBluetoothState('bluetooth_off'));
 
     await pressButton('Open settings');
